@@ -1,0 +1,1 @@
+"""Optional accounts, signed in with an emailed code."""

@@ -1,0 +1,1 @@
+"""The catalog manifest and the media files that it lists."""

@@ -1,0 +1,1 @@
+"""Store purchases and the premium access that they grant."""

@@ -1,0 +1,67 @@
+"""Fixed-window rate limits, counted in PostgreSQL so that all workers share them."""
+
+import hashlib
+import math
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import case, delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Mapped, mapped_column
+
+from lowtide.database import Base, SessionFactory
+from lowtide.errors import ApiError
+
+
+class RateLimitCounter(Base):
+    __tablename__ = "rate_limit_counters"
+
+    scope: Mapped[str] = mapped_column(primary_key=True)
+    key_digest: Mapped[bytes] = mapped_column(primary_key=True)
+    request_count: Mapped[int]
+    resets_at: Mapped[datetime]
+
+
+async def enforce_rate_limit(
+    session: AsyncSession, *, scope: str, key: str, limit: int, window: timedelta
+) -> None:
+    """Count one request of `key` in `scope`, and raise 429 if it exceeds `limit` in `window`.
+
+    Commits `session`, so that the request counts even if it fails later.
+    """
+    now = datetime.now(UTC)
+    has_reset = RateLimitCounter.resets_at <= now
+    result = await session.execute(
+        insert(RateLimitCounter)
+        .values(
+            scope=scope,
+            key_digest=hashlib.sha256(key.encode()).digest(),
+            request_count=1,
+            resets_at=now + window,
+        )
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.scope, RateLimitCounter.key_digest],
+            set_={
+                "request_count": case((has_reset, 1), else_=RateLimitCounter.request_count + 1),
+                "resets_at": case((has_reset, now + window), else_=RateLimitCounter.resets_at),
+            },
+        )
+        .returning(RateLimitCounter.request_count, RateLimitCounter.resets_at)
+    )
+    request_count, resets_at = result.one()
+    await session.commit()
+    if request_count > limit:
+        retry_after_sec = math.ceil((resets_at - now).total_seconds())
+        raise ApiError(
+            429,
+            "rate_limited",
+            f"Too many requests. Retry in {retry_after_sec} s.",
+            {"Retry-After": str(retry_after_sec)},
+        )
+
+
+async def delete_expired_counters(session_factory: SessionFactory) -> None:
+    async with session_factory.begin() as session:
+        await session.execute(
+            delete(RateLimitCounter).where(RateLimitCounter.resets_at <= datetime.now(UTC))
+        )
