@@ -3,12 +3,14 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.clock import router as clock_router
 from dev.gateways import open_dev_gateways
 from dev.mail import router as mail_router
+from dev.push import router as push_router
 from dev.settings import DevSettings
 from lowtide.app import create_app
 
-DEV_ROUTERS = (mail_router,)
+DEV_ROUTERS = (mail_router, clock_router, push_router)
 
 
 def create_dev_app() -> FastAPI:

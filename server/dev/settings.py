@@ -1,6 +1,6 @@
 """The defaults of the development entry. The environment overrides them."""
 
-from pydantic import PositiveInt, SecretStr
+from pydantic import PositiveFloat, PositiveInt, SecretStr
 
 from lowtide.settings import Settings
 
@@ -20,6 +20,11 @@ class DevSettings(Settings):
     auth_codes_per_client_per_hour: PositiveInt = PER_CLIENT_LIMIT
     auth_requests_per_client_per_minute: PositiveInt = PER_CLIENT_LIMIT
     entitlement_requests_per_client_per_minute: PositiveInt = PER_CLIENT_LIMIT
+    chat_free_requests_per_client_per_hour: PositiveInt = PER_CLIENT_LIMIT
+    chat_usage_requests_per_client_per_minute: PositiveInt = PER_CLIENT_LIMIT
+    weather_requests_per_client_per_minute: PositiveInt = PER_CLIENT_LIMIT
+    push_requests_per_client_per_minute: PositiveInt = PER_CLIENT_LIMIT
+    push_poll_interval_sec: PositiveFloat = 1
 
     @classmethod
     def reject_placeholder_secret(cls, secret_key: SecretStr) -> SecretStr:

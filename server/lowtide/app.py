@@ -10,20 +10,28 @@ from lowtide.auth.router import router as auth_router
 from lowtide.body_limit import BodyLimitMiddleware
 from lowtide.catalog.router import router as catalog_router
 from lowtide.catalog.service import CatalogService
+from lowtide.chat.router import router as chat_router
 from lowtide.database import create_database_engine, create_session_factory
 from lowtide.entitlements.router import router as entitlements_router
 from lowtide.errors import ERROR_RESPONSES, register_error_handlers
 from lowtide.gateways import Gateways
 from lowtide.health import router as health_router
 from lowtide.logs import configure_logging
-from lowtide.scheduler import create_scheduler
+from lowtide.push.router import router as push_router
+from lowtide.quotes.router import router as quotes_router
+from lowtide.scheduler import run_scheduler
 from lowtide.settings import Settings
+from lowtide.weather.router import router as weather_router
 
 ROUTERS = (
     catalog_router,
     health_router,
     auth_router,
     entitlements_router,
+    chat_router,
+    weather_router,
+    quotes_router,
+    push_router,
 )
 
 
@@ -60,9 +68,9 @@ def create_app(settings: Settings, gateways: AbstractAsyncContextManager[Gateway
             app.state.catalog_service = CatalogService(settings.media_directory)
             await app.state.catalog_service.get_catalog()
             if settings.run_scheduled_jobs:
-                scheduler = create_scheduler(app.state.session_factory, app.state.gateways)
-                scheduler.start()
-                stack.callback(scheduler.shutdown, wait=False)
+                await stack.enter_async_context(
+                    run_scheduler(settings, app.state.session_factory, app.state.gateways)
+                )
             yield
 
     configure_logging()

@@ -10,10 +10,10 @@ from pydantic import BaseModel, SecretStr, ValidationError
 
 # Google expects this audience even when the key file names another token_uri.
 ASSERTION_AUDIENCE = "https://oauth2.googleapis.com/token"
-ASSERTION_LIFETIME_SECONDS = 3600
+ASSERTION_LIFETIME_SEC = 3600
 JWT_BEARER_GRANT_TYPE = "urn:ietf:params:oauth:grant-type:jwt-bearer"
-RENEWAL_MARGIN_SECONDS = 240
-REQUEST_TIMEOUT_SECONDS = 10
+RENEWAL_MARGIN_SEC = 240
+REQUEST_TIMEOUT_SEC = 10
 
 
 class GoogleOAuthError(Exception):
@@ -53,13 +53,13 @@ class GoogleTokenProvider:
         self._renew_at = 0.0
 
     async def get_access_token(self) -> str:
-        """Return a valid token, or raise GoogleOAuthError within REQUEST_TIMEOUT_SECONDS."""
+        """Return a valid token, or raise GoogleOAuthError within REQUEST_TIMEOUT_SEC."""
         try:
-            async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS), self._renewal_lock:
+            async with asyncio.timeout(REQUEST_TIMEOUT_SEC), self._renewal_lock:
                 if self._access_token is None or time.time() >= self._renew_at:
                     token = await self._request_token()
                     self._access_token = token.access_token
-                    self._renew_at = time.time() + token.expires_in - RENEWAL_MARGIN_SECONDS
+                    self._renew_at = time.time() + token.expires_in - RENEWAL_MARGIN_SEC
                 return self._access_token
         except (TimeoutError, httpx.HTTPError, ValidationError) as error:
             # The exception text can quote the response body, which holds the token.
@@ -74,7 +74,7 @@ class GoogleTokenProvider:
         response = await self._http_client.post(
             self._service_account.token_uri,
             data={"grant_type": JWT_BEARER_GRANT_TYPE, "assertion": self._sign_assertion()},
-            timeout=REQUEST_TIMEOUT_SECONDS,
+            timeout=REQUEST_TIMEOUT_SEC,
         )
         if not response.is_success:
             raise GoogleOAuthError(f"token endpoint answered status {response.status_code}")
@@ -87,7 +87,7 @@ class GoogleTokenProvider:
             "scope": self._scope,
             "aud": ASSERTION_AUDIENCE,
             "iat": issued_at,
-            "exp": issued_at + ASSERTION_LIFETIME_SECONDS,
+            "exp": issued_at + ASSERTION_LIFETIME_SEC,
         }
         return jwt.encode(
             claims,

@@ -5,7 +5,10 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from lowtide.auth.settings import AuthSettings
 from lowtide.catalog.manifest import DEFAULT_MEDIA_DIRECTORY
+from lowtide.chat.settings import ChatSettings
 from lowtide.entitlements.settings import EntitlementSettings
+from lowtide.push.settings import PushSettings
+from lowtide.weather.settings import WeatherSettings
 
 
 class DatabaseSettings(BaseSettings):
@@ -20,6 +23,9 @@ class DatabaseSettings(BaseSettings):
 class Settings(
     AuthSettings,
     EntitlementSettings,
+    ChatSettings,
+    WeatherSettings,
+    PushSettings,
     DatabaseSettings,
 ):
     model_config = DatabaseSettings.model_config

@@ -1,0 +1,9 @@
+import datetime
+
+from lowtide.schemas import ApiModel
+
+
+class Quote(ApiModel):
+    date: datetime.date
+    text: str
+    author: str | None
