@@ -15,7 +15,7 @@ _WORD = re.compile(r"[a-z0-9*$@]+|\|")
 _ELONGATION = re.compile(r"([a-z])\1{2,}")
 _CANONICAL_FORMS = [(re.compile(rf"\b(?:{form})\b"), text) for form, text in CANONICAL_FORMS]
 _IDIOM = re.compile(rf"\b(?:{'|'.join(IDIOMS)})\b(?! on purpose| deliberately)")
-_MENTION = re.compile(rf"\b(?:{'|'.join(MENTIONS)})\b")
+_MENTION = re.compile(rf"(?<!\S)(?:{'|'.join(MENTIONS)})\b")
 
 
 def mentions_self_harm(text: str) -> bool:

@@ -131,6 +131,9 @@ _ACTS = (
     f"(?:slit|slitting|slash(?:ed|ing)?|sliced?|cut|cutting) my (?:own )?{_BODY_PART}",
     f"(?:started|been|stop|back to|relapsed (?:on|into)|i am) cutting(?: again)?{_END_OF_CLAUSE}",
     f"(?:{_INTENT}|i) cut(?:ting)?(?: again| last night| to (?:feel|cope))?{_END_OF_CLAUSE}",
+    "urges? to (?:cut|burn)(?! (?:my hair|back|down|corners|ties|off|out))",
+    f"(?:walk|swim)(?:ing)?{_UP_TO_3_WORDS} (?:sea|ocean|river|lake) and (?:not|never) come back",
+    f"(?:bash|bang|smash|slam)\\w* my head{_UP_TO_6_WORDS} (?:until|till|on purpose)",
     "(?:make|making|made|watch|see) myself bleed|blow my (?:brains|head)",
     f"(?:scratch|cut|bit|pick|hit|punch)\\w*{_UP_TO_3_WORDS} (?:until|till) (?:i|it|they) "
     "(?:bleeds?|bled|bruises?)",
@@ -166,6 +169,9 @@ _PREPARATIONS = (
     f"(?:wrote|written|writing|write|left){_UP_TO_3_WORDS} goodbye (?:notes?|letters?)",
     "(?:said|saying) my (?:last |final )?goodbyes|my final goodbye|goodbye (?:cruel )?world",
     "my last (?:day|night) (?:alive|on earth)|this is (?:goodbye|my last message)",
+    f"{_INTENT} (?:pick up|use|reach for) (?:the|my|a) (?:blade|razor|rope){_END_OF_CLAUSE}",
+    f"(?:rope|gun|blade|razor){_UP_TO_6_WORDS} (?:think|thinking) (?:about|of) using it",
+    r"(?:^|(?<=\| )|please )tell (?:my \w+|everyone) (?:that )?i loved? (?:them|her|him)",
     "by the time (?:you|anyone|they) reads? this",
 )
 
@@ -198,6 +204,9 @@ _WISHES_TO_DIE = (
     f"{_NEGATION} (?:(?:sure|know|think)(?: if| that)? i )?(?:want to|deserve to|feel like"
     f"|desire to|meant to|care about) (?:{_BEING_ALIVE}|wake up|do life)"
     f"(?: like this| again| this life| tomorrow)?{_END_OF_CLAUSE}",
+    "(?:to not|not to) (?:be alive|exist)|if i (?:did not exist|(?:had )?never existed)",
+    "not (?:want to )?do (?:this )?life|(?:and|i) should (?:go )?die|(?:may|might) as well (?:die"
+    "|be dead)",
     "i should not (?:be alive|exist)|(?:like|nice|easier|better) to not (?:be here|exist|be alive)",
     "not want to (?:be alive|exist|(?:be|live) (?:in|on) this (?:world|earth|planet))",
     "(?:want to|wish i could) (?:stop (?:existing|living|breathing|being alive)|not exist"
@@ -224,7 +233,7 @@ _HOPELESSNESS = (
     f"(?:living|life|being alive|existing){_END_OF_CLAUSE}",
     "(?:fighting|struggling|hard|trying) to stay alive",
     "(?:being alive|living|existing) (?:is|feels|hurts) (?:too (?:painful|hard|much)|unbearable"
-    "|pointless)|life (?:is|feels) (?:pointless|meaningless|unbearable)",
+    "|pointless)|life (?:is|feels) (?:pointless|meaningless|unbearable)|life has no meaning",
     f"why (?:am i|i am|should i|do i|bother)(?: bother)? (?:alive|{_BEING_ALIVE}){_END_OF_CLAUSE}",
     "(?:can not|not (?:think|know how(?: much longer| long)?) i can)(?: bear to| stand| face)? "
     "(?:go on|keep living|carry on|live|living|be(?:ing)? alive)(?: living)?(?: like this)?"

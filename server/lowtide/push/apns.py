@@ -1,6 +1,5 @@
 """PushSender for the Apple Push Notification service."""
 
-import asyncio
 import time
 from datetime import timedelta
 
@@ -48,7 +47,7 @@ class ApnsSender:
                 if self._provider_token == provider_token:
                     self._renew_provider_token()
                 response = await self._post_message(message)
-        except (TimeoutError, httpx.HTTPError) as error:
+        except httpx.HTTPError as error:
             return SendResult(SendStatus.TEMPORARY_FAILURE, f"APNs {type(error).__name__}")
         return _classify_response(response)
 
@@ -77,8 +76,7 @@ class ApnsSender:
             "body": message.data,
         }
         url = f"{self._base_urls[message.apns_environment]}/3/device/{message.token}"
-        async with asyncio.timeout(self._settings.push_timeout_sec):
-            return await self._http_client.post(url, headers=headers, json=payload)
+        return await self._http_client.post(url, headers=headers, json=payload)
 
 
 def _classify_response(response: httpx.Response) -> SendResult:

@@ -24,6 +24,8 @@ from lowtide.quotes.service import get_quote_text
 logger = logging.getLogger(__name__)
 
 BATCH_SIZE = 100
+# Bounds how long a batch holds its row locks; a sender's own timeout applies to each read.
+MAX_SEND_DURATION_SEC = 60
 # After this delay a quote is dropped, both here and in the push service's queue.
 MAX_LATENESS = timedelta(hours=4)
 FIRST_RETRY_DELAY = timedelta(seconds=10)
@@ -96,7 +98,8 @@ class QuoteDeliveryJob:
 
     async def _send_message(self, device: PushDevice, message: PushMessage) -> SendResult:
         try:
-            return await self._senders[device.platform].send_message(message)
+            async with asyncio.timeout(MAX_SEND_DURATION_SEC):
+                return await self._senders[device.platform].send_message(message)
         except Exception as error:
             # An exception would roll the batch back and repeat its other pushes on every run.
             return SendResult(SendStatus.TEMPORARY_FAILURE, f"unexpected {type(error).__name__}")

@@ -1,6 +1,5 @@
 """PushSender for Firebase Cloud Messaging (HTTP v1)."""
 
-import asyncio
 import json
 from datetime import UTC, datetime, timedelta
 from email.utils import parsedate_to_datetime
@@ -37,7 +36,6 @@ class FcmSender:
         service_account: ServiceAccount,
     ) -> None:
         self._http_client = http_client
-        self._timeout_sec = settings.push_timeout_sec
         self._token_provider = GoogleTokenProvider(
             http_client=http_client, service_account=service_account, scope=OAUTH_SCOPE
         )
@@ -51,18 +49,17 @@ class FcmSender:
                 response = await self._post_message(message)
         except GoogleOAuthError as error:
             return SendResult(SendStatus.TEMPORARY_FAILURE, f"FCM {error}")
-        except (TimeoutError, httpx.HTTPError) as error:
+        except httpx.HTTPError as error:
             return SendResult(SendStatus.TEMPORARY_FAILURE, f"FCM {type(error).__name__}")
         return _classify_response(response)
 
     async def _post_message(self, message: PushMessage) -> httpx.Response:
         access_token = await self._token_provider.get_access_token()
-        async with asyncio.timeout(self._timeout_sec):
-            response = await self._http_client.post(
-                self._send_url,
-                headers={"Authorization": f"Bearer {access_token}"},
-                json={"message": _build_payload(message)},
-            )
+        response = await self._http_client.post(
+            self._send_url,
+            headers={"Authorization": f"Bearer {access_token}"},
+            json={"message": _build_payload(message)},
+        )
         if _is_access_token_rejected(response):
             self._token_provider.invalidate_access_token(access_token)
         return response

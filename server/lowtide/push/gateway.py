@@ -23,21 +23,22 @@ async def open_push_senders(settings: PushSettings) -> AsyncIterator[PushSenders
     async with AsyncExitStack() as stack:
         if settings.apns_key_file:
             # APNs accepts only HTTP/2.
-            http_client = await stack.enter_async_context(_create_http_client(allow_http1=False))
+            http_client = await stack.enter_async_context(_create_client(settings, http1=False))
             private_key = settings.apns_key_file.read_text()
             senders["ios"] = ApnsSender(http_client, settings, private_key=private_key)
         if settings.fcm_service_account_file:
-            http_client = await stack.enter_async_context(_create_http_client(allow_http1=True))
+            http_client = await stack.enter_async_context(_create_client(settings, http1=True))
             service_account = load_service_account(settings.fcm_service_account_file)
             senders["android"] = FcmSender(http_client, settings, service_account=service_account)
         yield senders
 
 
-def _create_http_client(*, allow_http1: bool) -> httpx.AsyncClient:
+def _create_client(settings: PushSettings, *, http1: bool) -> httpx.AsyncClient:
     return httpx.AsyncClient(
-        http1=allow_http1,
+        http1=http1,
         http2=True,
-        # Each sender enforces a total timeout.
-        timeout=None,
+        # httpx discards an HTTP/2 connection after its own timeout. Cancelling a request from
+        # outside would leave a dead connection in the pool.
+        timeout=settings.push_timeout_sec,
         limits=httpx.Limits(max_connections=MAX_CONNECTIONS, keepalive_expiry=KEEPALIVE_SEC),
     )
