@@ -16,6 +16,8 @@ from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SEC = 3
 POOL_TIMEOUT_SEC = 10
+# Without it, a query to a host that has vanished waits for TCP's own limit of many minutes.
+TCP_TIMEOUT_MS = 5000
 
 # Raised when PostgreSQL is unreachable or overloaded, as opposed to a defect in a query.
 DATABASE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
@@ -49,7 +51,7 @@ def create_database_engine(database_url: str, *, pool_size: int = 10) -> AsyncEn
         pool_timeout=POOL_TIMEOUT_SEC,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC, "tcp_user_timeout": TCP_TIMEOUT_MS},
     )
 
 

@@ -21,6 +21,15 @@ from lowtide.settings import Settings
 from tests.media import write_media_directory
 
 
+@pytest.fixture(scope="session", autouse=True)
+def empty_trust_store(tmp_path_factory):
+    """No test calls a public host, and loading the public CAs costs 60 ms per HTTP client."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.delenv("SSL_CERT_FILE", raising=False)
+        monkeypatch.setenv("SSL_CERT_DIR", str(tmp_path_factory.mktemp("certificates")))
+        yield
+
+
 @pytest.fixture(scope="session")
 def temporary_database_url():
     with ExitStack() as stack:

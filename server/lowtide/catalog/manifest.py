@@ -16,8 +16,8 @@ MANIFEST_NAME = "catalog.json"
 MAX_MIX_SOUNDS = 3
 
 ItemId = Annotated[str, StringConstraints(pattern=r"^[a-z0-9][a-z0-9-]*$", max_length=64)]
-Name = Annotated[SafeText, StringConstraints(min_length=1, max_length=40)]
-MediaPath = Annotated[SafeText, StringConstraints(min_length=1, max_length=200)]
+Name = Annotated[str, StringConstraints(min_length=1, max_length=40)]
+MediaPath = Annotated[SafeText, StringConstraints(max_length=200)]
 
 
 @dataclass(frozen=True)
@@ -51,7 +51,7 @@ class ManifestItem(ManifestModel):
 
 
 class ManifestSound(ManifestItem):
-    description: Annotated[SafeText, StringConstraints(max_length=200)]
+    description: Annotated[str, StringConstraints(max_length=200)]
     category: SoundCategory
     audio: MediaPath
     image: MediaPath
