@@ -29,7 +29,11 @@ async def run_scheduler(
     scheduler.add_job(delete_expired_quotas, "interval", [session_factory], minutes=10)
     quote_job = QuoteDeliveryJob(session_factory, gateways.push_senders, gateways.clock)
     scheduler.add_job(
-        quote_job.send_due_quotes, "interval", seconds=settings.push_poll_interval_sec
+        quote_job.send_due_quotes,
+        "interval",
+        seconds=settings.push_poll_interval_sec,
+        # A long run is normal. The job skips overlapping calls without APScheduler's warning.
+        max_instances=2,
     )
     scheduler.start()
     try:

@@ -24,6 +24,13 @@ REPLIES_PER_MESSAGE = 3
 # The length of the day on which daylight saving starts.
 MIN_RESET_INTERVAL = timedelta(hours=23)
 
+# The update changes nothing: it locks and returns an existing row in the same statement.
+_INSERT_OR_LOCK_QUOTA = (
+    insert(ChatQuota)
+    .on_conflict_do_update(index_elements=["install_id"], set_={"resets_at": ChatQuota.resets_at})
+    .returning(ChatQuota)
+)
+
 
 @dataclass(frozen=True)
 class Reservation:
@@ -47,12 +54,9 @@ async def reserve_reply(
 ) -> Reservation:
     """Count one reply, or raise chat_limit_reached. The row stays locked until the commit."""
     next_midnight = _get_next_midnight(now, ZoneInfo(chat_request.time_zone or "UTC"))
-    # The update changes nothing: it locks and returns an existing row in the same statement.
     result = await session.scalars(
-        insert(ChatQuota)
-        .values(install_id=install_id, resets_at=next_midnight, reply_counts={})
-        .on_conflict_do_update(index_elements=["install_id"], set_={"install_id": install_id})
-        .returning(ChatQuota)
+        _INSERT_OR_LOCK_QUOTA,
+        {"install_id": install_id, "resets_at": next_midnight, "reply_counts": {}},
     )
     quota = result.one()
     if now >= quota.resets_at:

@@ -76,6 +76,9 @@ class ChatService:
     async def _enforce_limits(self, chat_request: ChatRequest) -> quota.Reservation | None:
         """Return the reserved reply of a free install, or None for premium."""
         async with self.session_factory() as session:
+            # Autocommit saves two round trips, during which the rate limit's row would block other
+            # requests from this address.
+            await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
             if await has_premium(session, install_id=self.install_id):
                 await enforce_rate_limit(
                     session,
@@ -92,14 +95,13 @@ class ChatService:
                 limit=self.settings.chat_free_requests_per_client_per_hour,
                 window=timedelta(hours=1),
             )
-            reservation = await quota.reserve_reply(
+        async with self.session_factory.begin() as session:
+            return await quota.reserve_reply(
                 session,
                 install_id=self.install_id,
                 chat_request=chat_request,
                 now=datetime.now(UTC),
             )
-            await session.commit()
-            return reservation
 
     async def _stream_crisis_reply(
         self, messages: Sequence[ChatMessage]

@@ -15,7 +15,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 
 from lowtide.clock import Clock
-from lowtide.database import SessionFactory
+from lowtide.database import DATABASE_ERRORS, SessionFactory
 from lowtide.push.models import PushDevice
 from lowtide.push.schedule import DailySchedule
 from lowtide.push.sender import PushMessage, PushSenders, SendResult, SendStatus
@@ -43,10 +43,16 @@ class QuoteDeliveryJob:
         self._is_stopping = False
 
     async def send_due_quotes(self) -> None:
+        """Send batches until no device is due. A call during another run returns at once."""
+        if self._run_lock.locked():
+            return
         async with self._run_lock:
             device_count = BATCH_SIZE
-            while device_count == BATCH_SIZE and not self._is_stopping:
-                device_count = await self._send_batch()
+            try:
+                while device_count == BATCH_SIZE and not self._is_stopping:
+                    device_count = await self._send_batch()
+            except DATABASE_ERRORS as error:
+                logger.warning("Quote push postponed, database error: %s", type(error).__name__)
 
     async def stop(self) -> None:
         """Wait until the current batch is recorded, so that a restart repeats no push."""

@@ -3,15 +3,17 @@
 import time
 
 import jwt
-from cryptography.hazmat.primitives.serialization import load_pem_private_key
+from cryptography.hazmat.primitives.asymmetric import ec
 
-from dev.apns_server import ApnsResponse, generate_signing_key
+from dev.apns_server import ApnsResponse
+from dev.keys import encode_private_key
 
 KEY_ID = "KEY0123456"
 TEAM_ID = "TEAM012345"
 TOPIC = "com.example.lowtide"
-SIGNING_KEY = generate_signing_key()
-PUBLIC_KEY = load_pem_private_key(SIGNING_KEY.encode(), password=None).public_key()
+PRIVATE_KEY = ec.generate_private_key(ec.SECP256R1())
+PUBLIC_KEY = PRIVATE_KEY.public_key()
+SIGNING_KEY = encode_private_key(PRIVATE_KEY)
 
 
 class ApnsMock:

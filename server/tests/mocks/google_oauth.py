@@ -5,10 +5,11 @@ import secrets
 from urllib.parse import parse_qs
 
 import jwt
-from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import rsa
 from fastapi import APIRouter, Request
 from fastapi.responses import JSONResponse
+
+from dev.keys import encode_private_key
 
 CLIENT_EMAIL = "lowtide@example.com"
 PROJECT_ID = "lowtide-test"
@@ -25,15 +26,10 @@ class GoogleOAuthMock:
         self.router.add_api_route("/token", self._issue_token, methods=["POST"])
 
     def write_service_account(self, path, base_url):
-        private_key = PRIVATE_KEY.private_bytes(
-            serialization.Encoding.PEM,
-            serialization.PrivateFormat.PKCS8,
-            serialization.NoEncryption(),
-        )
         service_account = {
             "type": "service_account",
             "client_email": CLIENT_EMAIL,
-            "private_key": private_key.decode(),
+            "private_key": encode_private_key(PRIVATE_KEY),
             "private_key_id": "key-1",
             "project_id": PROJECT_ID,
             "token_uri": f"{base_url}/token",
