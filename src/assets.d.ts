@@ -1,0 +1,17 @@
+/** Metro resolves an imported media file to its asset module id. */
+declare module '*.ogg' {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module '*.flac' {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module '*.webp' {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module '*.css';

@@ -1,0 +1,15 @@
+function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .toLowerCase();
+}
+
+/** Returns whether `text` contains every word of `query`, ignoring case and accents. */
+export function matchesQuery(text: string, query: string): boolean {
+  const foldedText = foldText(text);
+  return foldText(query)
+    .split(/[\s-]+/)
+    .every((word) => foldedText.includes(word));
+}

@@ -1,0 +1,4 @@
+/** Rendered inside the navigation container once it is ready. */
+export function NotificationLinks(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export interface ChatServices {}
+
+export function createChatServices(): ChatServices {
+  return {};
+}

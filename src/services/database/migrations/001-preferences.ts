@@ -1,0 +1,6 @@
+export const createPreferences = `
+  CREATE TABLE preferences (
+    key TEXT PRIMARY KEY NOT NULL,
+    value TEXT NOT NULL
+  );
+`;

@@ -1,0 +1,1 @@
+export const createNotesAndTasks = 'SELECT 1;';

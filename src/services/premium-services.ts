@@ -1,0 +1,5 @@
+export interface PremiumServices {}
+
+export function createPremiumServices(): PremiumServices {
+  return {};
+}

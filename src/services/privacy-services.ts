@@ -1,0 +1,5 @@
+export interface PrivacyServices {}
+
+export function createPrivacyServices(): PrivacyServices {
+  return {};
+}

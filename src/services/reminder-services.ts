@@ -1,0 +1,5 @@
+export interface ReminderServices {}
+
+export function createReminderServices(): ReminderServices {
+  return {};
+}

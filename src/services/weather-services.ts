@@ -1,0 +1,5 @@
+export interface WeatherServices {}
+
+export function createWeatherServices(): WeatherServices {
+  return {};
+}

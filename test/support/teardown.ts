@@ -1,0 +1,7 @@
+import { runTestCleanups } from './cleanups';
+
+afterEach(async () => {
+  await runTestCleanups();
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
