@@ -50,7 +50,7 @@ export function createPipeline(options: PipelineOptions): Pipeline {
     return context;
   }
 
-  function compileShader(type: GLenum, { source, filePaths }: Shader): WebGLShader {
+  function compileShader(type: number, { source, filePaths }: Shader): WebGLShader {
     const shader = gl.createShader(type);
     if (shader === null) throw new Error('The WebGL context was lost');
     gl.shaderSource(shader, source);
@@ -69,7 +69,7 @@ export function createPipeline(options: PipelineOptions): Pipeline {
     throw new Error(`Program linking failed: ${gl.getProgramInfoLog(program)}`);
   }
 
-  function createTexture(type: GLenum, unit: number): WebGLTexture {
+  function createTexture(type: number, unit: number): WebGLTexture {
     const texture = gl.createTexture();
     gl.activeTexture(gl.TEXTURE0 + unit);
     gl.bindTexture(type, texture);
