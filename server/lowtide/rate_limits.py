@@ -4,7 +4,7 @@ import hashlib
 import math
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import case, delete
+from sqlalchemy import bindparam, case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -15,11 +15,34 @@ from lowtide.errors import ApiError
 
 class RateLimitCounter(Base):
     __tablename__ = "rate_limit_counters"
+    # A commit then holds the row lock without waiting for the disk. A crash resets the counters.
+    __table_args__ = ({"prefixes": ["UNLOGGED"]},)
 
     scope: Mapped[str] = mapped_column(primary_key=True)
     key_digest: Mapped[bytes] = mapped_column(primary_key=True)
     request_count: Mapped[int]
     resets_at: Mapped[datetime]
+
+
+WINDOW_END = bindparam("window_end", type_=RateLimitCounter.resets_at.type)
+HAS_WINDOW_ENDED = RateLimitCounter.resets_at <= bindparam("now")
+INCREMENT_COUNTER = (
+    insert(RateLimitCounter)
+    .values(
+        scope=bindparam("counter_scope"),
+        key_digest=bindparam("counter_key_digest"),
+        request_count=1,
+        resets_at=WINDOW_END,
+    )
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.scope, RateLimitCounter.key_digest],
+        set_={
+            "request_count": case((HAS_WINDOW_ENDED, 1), else_=RateLimitCounter.request_count + 1),
+            "resets_at": case((HAS_WINDOW_ENDED, WINDOW_END), else_=RateLimitCounter.resets_at),
+        },
+    )
+    .returning(RateLimitCounter.request_count, RateLimitCounter.resets_at)
+)
 
 
 async def enforce_rate_limit(
@@ -30,23 +53,15 @@ async def enforce_rate_limit(
     Commits `session`, so that the request counts even if it fails later.
     """
     now = datetime.now(UTC)
-    has_reset = RateLimitCounter.resets_at <= now
-    result = await session.execute(
-        insert(RateLimitCounter)
-        .values(
-            scope=scope,
-            key_digest=hashlib.sha256(key.encode()).digest(),
-            request_count=1,
-            resets_at=now + window,
-        )
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.scope, RateLimitCounter.key_digest],
-            set_={
-                "request_count": case((has_reset, 1), else_=RateLimitCounter.request_count + 1),
-                "resets_at": case((has_reset, now + window), else_=RateLimitCounter.resets_at),
-            },
-        )
-        .returning(RateLimitCounter.request_count, RateLimitCounter.resets_at)
+    connection = await session.connection()
+    result = await connection.execute(
+        INCREMENT_COUNTER,
+        {
+            "counter_scope": scope,
+            "counter_key_digest": hashlib.sha256(key.encode()).digest(),
+            "now": now,
+            "window_end": now + window,
+        },
     )
     request_count, resets_at = result.one()
     await session.commit()

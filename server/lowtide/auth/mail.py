@@ -3,6 +3,7 @@
 import asyncio
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from email.message import EmailMessage
 from email.utils import formataddr, formatdate, make_msgid
 from typing import Protocol
@@ -12,6 +13,7 @@ from pydantic import NameEmail
 from lowtide.auth.settings import AuthSettings
 
 SMTP_TIMEOUT_SEC = 10
+MAX_SMTP_CONNECTIONS = 8
 
 
 class MailError(Exception):
@@ -31,6 +33,8 @@ class SmtpMailer:
         self._sender = sender
         self._settings = settings
         self._tls_context = ssl.create_default_context()
+        # In the default executor, a stalled SMTP server would block the catalog's threads too.
+        self._executor = ThreadPoolExecutor(MAX_SMTP_CONNECTIONS, thread_name_prefix="smtp")
 
     async def send_mail(self, *, recipient: str, subject: str, text: str) -> None:
         message = EmailMessage()
@@ -42,7 +46,9 @@ class SmtpMailer:
         message.set_content(text)
         try:
             async with asyncio.timeout(SMTP_TIMEOUT_SEC):
-                await asyncio.to_thread(self._deliver_message, message, recipient)
+                await asyncio.wrap_future(
+                    self._executor.submit(self._deliver_message, message, recipient)
+                )
         except smtplib.SMTPRecipientsRefused as error:
             raise MailError("the SMTP server refused the recipient") from error
         except OSError as error:  # Includes SMTPException, SSLError and TimeoutError.

@@ -1,23 +1,46 @@
 """The format of catalog.json, and its parser."""
 
 import json
+import unicodedata
 from collections import Counter
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Annotated, Any, Literal, TypeVar
 
-from pydantic import ConfigDict, Field, StringConstraints, ValidationError
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+    ValidationError,
+)
 
 from lowtide.catalog.schemas import SoundCategory
-from lowtide.schemas import ApiModel, SafeText
+from lowtide.schemas import ApiModel
 
 DEFAULT_MEDIA_DIRECTORY = Path(__file__).parents[2] / "media"
 MANIFEST_NAME = "catalog.json"
 MAX_MIX_SOUNDS = 3
 
+
+def reject_control_characters(text: str) -> str:
+    if any(unicodedata.category(character) == "Cc" for character in text):
+        raise ValueError("must be one line without control characters")
+    return text
+
+
+def normalize_category(value: object) -> object:
+    """Accept a category as the app labels it, such as "White noise"."""
+    return "".join(value.lower().split()) if isinstance(value, str) else value
+
+
+ONE_LINE = AfterValidator(reject_control_characters)
+
 ItemId = Annotated[str, StringConstraints(pattern=r"^[a-z0-9][a-z0-9-]*$", max_length=64)]
-Name = Annotated[str, StringConstraints(min_length=1, max_length=40)]
-MediaPath = Annotated[SafeText, StringConstraints(max_length=200)]
+Name = Annotated[str, StringConstraints(min_length=1, max_length=40), ONE_LINE]
+Description = Annotated[str, StringConstraints(min_length=1, max_length=200), ONE_LINE]
+MediaPath = Annotated[str, StringConstraints(min_length=1, max_length=200), ONE_LINE]
 
 
 @dataclass(frozen=True)
@@ -51,8 +74,8 @@ class ManifestItem(ManifestModel):
 
 
 class ManifestSound(ManifestItem):
-    description: Annotated[str, StringConstraints(max_length=200)]
-    category: SoundCategory
+    description: Description
+    category: Annotated[SoundCategory, BeforeValidator(normalize_category)]
     audio: MediaPath
     image: MediaPath
     thumbnail: MediaPath
@@ -149,10 +172,10 @@ def parse_items(
 def describe_validation_error(location: str, error: ValidationError) -> list[Fault]:
     faults = []
     for detail in error.errors():
-        message = detail["msg"]
+        message = detail["msg"].removeprefix("Value error, ")
         if detail["type"] == "extra_forbidden":
             message = "unknown field"
         elif isinstance(detail["input"], str | int | float):
-            message += f", not {detail['input']!r:.80}"
+            message += f" (found {detail['input']!r:.80})"
         faults.append(Fault(".".join([location, *map(str, detail["loc"])]), message))
     return faults

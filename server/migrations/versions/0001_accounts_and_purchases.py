@@ -14,6 +14,7 @@ def upgrade() -> None:
         sa.Column("key_digest", sa.LargeBinary, primary_key=True),
         sa.Column("request_count", sa.Integer, nullable=False),
         sa.Column("resets_at", sa.DateTime(timezone=True), nullable=False),
+        prefixes=["UNLOGGED"],
     )
     op.create_table(
         "accounts",

@@ -73,6 +73,13 @@ async def test_sends_nothing_to_an_untrusted_certificate(
     assert (smtp.credentials, smtp.messages) == (None, [])
 
 
+async def test_stalled_server_answers_503(request_code_by_smtp, smtp, monkeypatch):
+    monkeypatch.setattr("lowtide.auth.mail.SMTP_TIMEOUT_SEC", 0.05)
+    smtp.sends_greeting = False
+
+    assert get_error(await request_code_by_smtp()) == (503, "mail_unavailable")
+
+
 async def test_refused_recipient_is_not_logged(request_code_by_smtp, smtp, caplog):
     smtp.accepts_recipients = False
 

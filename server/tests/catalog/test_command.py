@@ -82,20 +82,22 @@ def test_unknown_version_is_a_fault(check_catalog, media_directory):
     with edit_manifest(media_directory) as manifest:
         manifest["version"] = 2
 
-    assert check_catalog() == ["catalog.json.version: Input should be 1, not 2"]
+    assert check_catalog() == ["catalog.json.version: Input should be 1 (found 2)"]
 
 
 @pytest.mark.parametrize(
     ("field", "value", "expected_text"),
     [
-        ("category", "weather", "'whitenoise' or 'asmr', not 'weather'"),
+        ("category", "weather", "'whitenoise' or 'asmr' (found 'weather')"),
         ("name", "  ", "at least 1 character"),
         ("premium", "sometimes", "valid boolean"),
         ("withdrawen", True, "unknown field"),
         ("audio", "audio/missing.ogg", "'audio/missing.ogg': the file is missing"),
         ("audio", "audio\\rain.ogg", "separate directories with /"),
         ("audio", "audio/rain.mp3", "must end in .ogg or .flac"),
-        ("audio", "audio/rain\0.ogg", "must not contain NUL"),
+        ("audio", "audio/rain\0.ogg", "without control characters"),
+        ("description", "Two\nlines", "must be one line"),
+        ("description", "\ud800", "valid string"),
         ("image", "../outside.webp", "outside the media directory"),
         ("image", "/outside.webp", "outside the media directory"),
         ("image", "./images/rain.webp", "must be relative"),
@@ -112,6 +114,15 @@ def test_sound_fault_names_item_and_field(
 
     assert fault.startswith(f"sounds[rain].{field}: ")
     assert expected_text in fault
+
+
+def test_category_may_be_written_as_its_label(media_directory, capsys):
+    with edit_manifest(media_directory) as manifest:
+        manifest["sounds"][0]["category"] = " White noise"
+
+    main(["export", str(media_directory)])
+
+    assert json.loads(capsys.readouterr().out)["sounds"][0]["category"] == "whitenoise"
 
 
 def test_duplicate_id_is_a_fault(check_catalog, media_directory):

@@ -10,7 +10,8 @@ from cryptography.hazmat.primitives.serialization import Encoding
 from fastapi import FastAPI, Request, Response
 from fastapi.responses import JSONResponse
 
-from tests.mocks.certificates import create_identity, encode_private_key
+from dev.keys import encode_private_key
+from tests.mocks.certificates import create_identity
 
 BUNDLE_ID = "app.lowtide"
 ISSUER_ID = "issuer-id"
@@ -75,7 +76,7 @@ class AppStoreMock:
         settings.app_store_issuer_id = ISSUER_ID
         settings.app_store_key_id = KEY_ID
         settings.app_store_private_key_file = directory / "api-key.p8"
-        settings.app_store_private_key_file.write_bytes(encode_private_key(self._api_key))
+        settings.app_store_private_key_file.write_text(encode_private_key(self._api_key))
         settings.app_store_root_certificate_file = directory / "root.cer"
         root_certificate = self.chain.root.certificate.public_bytes(Encoding.DER)
         settings.app_store_root_certificate_file.write_bytes(root_certificate)

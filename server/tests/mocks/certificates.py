@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
 from cryptography import x509
-from cryptography.hazmat.primitives import hashes, serialization
+from cryptography.hazmat.primitives import hashes
 from cryptography.hazmat.primitives.asymmetric import ec
 
 
@@ -29,9 +29,3 @@ def create_identity(name, *, issuer=None, is_ca=False, extensions=(), expires_in
         builder = builder.add_extension(extension, critical=False)
     signing_key = issuer.private_key if issuer else private_key
     return Identity(builder.sign(signing_key, hashes.SHA256()), private_key)
-
-
-def encode_private_key(private_key):
-    return private_key.private_bytes(
-        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )

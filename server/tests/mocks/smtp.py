@@ -11,7 +11,8 @@ from ipaddress import ip_address
 from cryptography import x509
 from cryptography.hazmat.primitives.serialization import Encoding
 
-from tests.mocks.certificates import create_identity, encode_private_key
+from dev.keys import encode_private_key
+from tests.mocks.certificates import create_identity
 
 HOST = "127.0.0.1"
 
@@ -22,9 +23,10 @@ class SmtpMock:
         identity = create_identity("SMTP mock", extensions=[names])
         self.certificate_path = directory / "smtp.crt"
         self.certificate_path.write_bytes(identity.certificate.public_bytes(Encoding.PEM))
-        (directory / "smtp.key").write_bytes(encode_private_key(identity.private_key))
+        (directory / "smtp.key").write_text(encode_private_key(identity.private_key))
         self._tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
         self._tls_context.load_cert_chain(self.certificate_path, directory / "smtp.key")
+        self.sends_greeting = True
         self.offers_starttls = True
         self.accepts_recipients = True
         self.credentials = None
@@ -39,7 +41,8 @@ class SmtpMock:
 
     async def _converse(self, reader, writer):
         with closing(writer), suppress(OSError):
-            writer.write(b"220 ready\r\n")
+            if self.sends_greeting:
+                writer.write(b"220 ready\r\n")
             while line := await reader.readline():
                 await self._answer_command(line.split(), reader, writer)
 
