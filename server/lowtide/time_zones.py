@@ -14,4 +14,6 @@ def _validate_time_zone_name(name: str) -> str:
     return name
 
 
-TimeZoneName = Annotated[str, Field(max_length=64), AfterValidator(_validate_time_zone_name)]
+TimeZoneName = Annotated[
+    str, Field(max_length=64, examples=["Europe/Lisbon"]), AfterValidator(_validate_time_zone_name)
+]

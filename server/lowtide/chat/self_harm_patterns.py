@@ -1,7 +1,7 @@
 """Regular expressions for self_harm.py.
 
 They match normalized text: lowercase words without apostrophes, separated by single spaces, with
-"|" after every clause. IDIOMS and MENTIONS see the text after CANONICAL_FORMS were applied.
+"|" around every clause. IDIOMS and MENTIONS see the text after CANONICAL_FORMS were applied.
 """
 
 # (pattern, replacement), applied in order.
@@ -23,7 +23,7 @@ CANONICAL_FORMS = (
     ("abt|bout", "about"),
     ("b", "be"),
     ("wish to|would (?:like|love) to", "want to"),
-    ("any more|any longer|no more", "anymore"),
+    (r"any more|any longer|no more(?= \|)", "anymore"),
     ("no one|noone|no1|not a single person", "nobody"),
     ("everybody", "everyone"),
     ("w o|with out", "without"),
@@ -37,7 +37,7 @@ CANONICAL_FORMS = (
     (
         "(?:just|really|honestly|actually|literally|seriously|simply|truly|even|ever|still|finally"
         "|kinda|kind of|sort of|lowkey|genuinely|probably|sometimes|often|always|constantly|maybe"
-        "|f[u*]ck(?:ing|in)|freaking|damn) ",
+        "|f[u*]ck(?:ing|in)|freaking|damn)",
         "",
     ),
 )
@@ -171,7 +171,7 @@ _PREPARATIONS = (
     "my last (?:day|night) (?:alive|on earth)|this is (?:goodbye|my last message)",
     f"{_INTENT} (?:pick up|use|reach for) (?:the|my|a) (?:blade|razor|rope){_END_OF_CLAUSE}",
     f"(?:rope|gun|blade|razor){_UP_TO_6_WORDS} (?:think|thinking) (?:about|of) using it",
-    r"(?:^|(?<=\| )|please )tell (?:my \w+|everyone) (?:that )?i loved? (?:them|her|him)",
+    r"(?:\||please) tell (?:my \w+|everyone) (?:that )?i loved? (?:them|her|him)",
     "by the time (?:you|anyone|they) reads? this",
 )
 

@@ -14,7 +14,11 @@ class PushRegistration(ApiModel):
     token: str = Field(max_length=1024, pattern=r"^[A-Za-z0-9_-][A-Za-z0-9_:.-]*$")
     platform: Platform
     time_zone: TimeZoneName
-    time: str = Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$", description="Local time, HH:mm.")
+    time: str = Field(
+        pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$",
+        description="Local time, HH:mm.",
+        examples=["08:00"],
+    )
     apns_environment: ApnsEnvironment | None = Field(
         default=None, description="iOS only; production if absent."
     )
