@@ -15,7 +15,7 @@ from lowtide.catalog.schemas import Catalog, MixItem, Scene, Sound, StarterMix
 
 @dataclass(frozen=True)
 class ListedFile:
-    kind: MediaKind
+    file: MediaFile
     requires_premium: bool
 
 
@@ -125,5 +125,5 @@ class CatalogBuilder:
         """Allow `file` to be served and return its URL. A file that any free item lists is free."""
         earlier = self._listed_files.get(file.relative_path)
         if earlier is None or earlier.requires_premium:
-            self._listed_files[file.relative_path] = ListedFile(file.kind, requires_premium)
+            self._listed_files[file.relative_path] = ListedFile(file, requires_premium)
         return file.url

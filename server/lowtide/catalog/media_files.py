@@ -55,6 +55,9 @@ class MediaFile:
     def url(self) -> str:
         return f"/media/{quote(self.relative_path)}?sha256={self.sha256}"
 
+    def is_unchanged(self) -> bool:
+        return read_file_signature(self.absolute_path) == get_file_signature(self.stat_result)
+
 
 def get_file_signature(stat_result: os.stat_result) -> FileSignature:
     """Return values that change when a file is rewritten or replaced, even with its mtime kept."""
@@ -75,17 +78,10 @@ class MediaFileIndex:
         self.media_directory = media_directory
         self._files: dict[tuple[str, MediaKind], MediaFile] = {}
 
-    def find_unchanged_file(self, relative_path: str, kind: MediaKind) -> MediaFile | None:
-        """Return the last inspection if it is still true. Costs one `stat` call."""
-        file = self._files.get((relative_path, kind))
-        if file and read_file_signature(file.absolute_path) == get_file_signature(file.stat_result):
-            return file
-        return None
-
     def inspect_file(self, relative_path: str, kind: MediaKind) -> MediaFile:
         """Return the current state of a file, or raise MediaFileError. Reads a changed file."""
-        file = self.find_unchanged_file(relative_path, kind)
-        if file is None:
+        file = self._files.get((relative_path, kind))
+        if file is None or not file.is_unchanged():
             try:
                 file = read_media_file(self.media_directory, relative_path, kind)
             except (MediaFileError, OSError) as error:

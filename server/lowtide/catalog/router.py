@@ -4,6 +4,7 @@ These are the busiest routes, so they read the request directly rather than thro
 and open a database session only for a premium file.
 """
 
+import asyncio
 from collections.abc import Callable, Coroutine
 from typing import Any
 from uuid import UUID
@@ -73,15 +74,23 @@ async def get_media(path: str, request: Request) -> Response:
     if listed_file.requires_premium:
         await require_premium(request)
     try:
-        file = await service.get_media_file(path, listed_file.kind)
+        file = await service.refresh_media_file(listed_file.file)
     except MediaFileError as error:
         raise ApiError(404, "not_found", "The file is missing or invalid.") from error
 
     audience = "private" if listed_file.requires_premium else "public"
     freshness = CACHE_IMMUTABLE if request.query_params.get("sha256") == file.sha256 else "no-cache"
-    headers = {"ETag": f'"{file.sha256}"', "Cache-Control": f"{audience}, {freshness}"}
+    headers = {
+        "ETag": f'"{file.sha256}"',
+        "Cache-Control": f"{audience}, {freshness}",
+        "Accept-Ranges": "bytes",
+    }
     if has_matching_etag(request, headers["ETag"]):
         return Response(status_code=304, headers=headers)
+    if file.stat_result.st_size <= MediaResponse.chunk_size and "Range" not in request.headers:
+        # FileResponse takes three round trips to a worker thread even for a thumbnail.
+        content = await asyncio.to_thread(file.absolute_path.read_bytes)
+        return Response(content, headers=headers, media_type=file.content_type)
     return MediaResponse(
         file.absolute_path,
         headers=headers,

@@ -13,7 +13,6 @@ from lowtide.catalog.media_files import (
     FileSignature,
     MediaFile,
     MediaFileIndex,
-    MediaKind,
     read_file_signature,
 )
 
@@ -40,7 +39,7 @@ class CatalogService:
         self._next_scan_time = float("-inf")
         self._scan_lock = asyncio.Lock()
         self._catalog: ServedCatalog | None = None
-        self._logged_faults: list[Fault] = []
+        self._faults: list[Fault] = []
 
     async def get_catalog(self) -> ServedCatalog | None:
         """Return the last catalog without faults.
@@ -54,11 +53,12 @@ class CatalogService:
                     await asyncio.to_thread(self._scan_directory)
         return self._catalog
 
-    async def get_media_file(self, relative_path: str, kind: MediaKind) -> MediaFile:
-        """Return the file as it is on disk now, or raise MediaFileError."""
-        file = self._file_index.find_unchanged_file(relative_path, kind)
-        if file is None:
-            file = await asyncio.to_thread(self._file_index.inspect_file, relative_path, kind)
+    async def refresh_media_file(self, file: MediaFile) -> MediaFile:
+        """Return `file` as it is on disk now, or raise MediaFileError."""
+        if not file.is_unchanged():
+            file = await asyncio.to_thread(
+                self._file_index.inspect_file, file.relative_path, file.kind
+            )
             self._next_scan_time = float("-inf")
         return file
 
@@ -70,21 +70,31 @@ class CatalogService:
 
     def _scan_directory(self) -> None:
         manifest_signature = read_file_signature(self._manifest_path)
-        try:
-            build = build_catalog(read_manifest(self._file_index.media_directory), self._file_index)
-        except ManifestError as error:
-            self._log_faults(error.faults)
-        else:
-            self._log_faults(build.faults)
-            if not (build.faults and self._catalog and self._catalog.is_complete):
-                self._catalog = serialize_catalog(build)
+        if manifest_signature != self._manifest_signature or not self._are_listed_files_unchanged():
+            self._rebuild_catalog()
         self._manifest_signature = manifest_signature
         self._next_scan_time = time.monotonic() + RESCAN_INTERVAL_SEC
 
-    def _log_faults(self, faults: list[Fault]) -> None:
-        if faults == self._logged_faults:
+    def _are_listed_files_unchanged(self) -> bool:
+        # After a fault, the file that matters may be one that the served catalog does not list.
+        if self._catalog is None or self._faults:
+            return False
+        return all(listed.file.is_unchanged() for listed in self._catalog.listed_files.values())
+
+    def _rebuild_catalog(self) -> None:
+        try:
+            build = build_catalog(read_manifest(self._file_index.media_directory), self._file_index)
+        except ManifestError as error:
+            self._record_faults(error.faults)
+        else:
+            self._record_faults(build.faults)
+            if not (build.faults and self._catalog and self._catalog.is_complete):
+                self._catalog = serialize_catalog(build)
+
+    def _record_faults(self, faults: list[Fault]) -> None:
+        if faults == self._faults:
             return
-        self._logged_faults = faults
+        self._faults = faults
         if faults:
             logger.error("The catalog has faults:\n%s", "\n".join(f"  {fault}" for fault in faults))
         else:

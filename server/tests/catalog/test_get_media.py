@@ -1,4 +1,5 @@
 import hashlib
+import random
 
 import pytest
 
@@ -19,6 +20,13 @@ async def test_serves_a_free_file_without_headers(client, media_directory):
 
     assert response.content == (media_directory / "audio/rain.ogg").read_bytes()
     assert response.headers["Content-Type"] == "audio/ogg"
+
+
+async def test_serves_a_file_of_several_chunks(client, media_directory):
+    content = random.Random(1).randbytes(1_000_000)
+    (media_directory / "images/rain.webp").write_bytes(content)
+
+    assert (await client.get("/media/images/rain.webp")).content == content
 
 
 async def test_serves_a_range(client, media_directory):
