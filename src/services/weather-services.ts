@@ -1,5 +1,9 @@
-export interface WeatherServices {}
+import { deviceLocation, type DeviceLocation } from './device-location';
+
+export interface WeatherServices {
+  deviceLocation: DeviceLocation;
+}
 
 export function createWeatherServices(): WeatherServices {
-  return {};
+  return { deviceLocation };
 }

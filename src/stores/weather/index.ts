@@ -1,11 +1,14 @@
 import type { BaseStores } from '../base-stores';
 import type { StoreContext } from '../store-context';
+import { createWeatherStore, type WeatherStore } from './weather-store';
 
-export interface WeatherStores {}
+export interface WeatherStores {
+  weather: WeatherStore;
+}
 
 export async function createWeatherStores(
-  _context: StoreContext,
+  context: StoreContext,
   _baseStores: BaseStores,
 ): Promise<WeatherStores> {
-  return {};
+  return { weather: await createWeatherStore(context) };
 }
