@@ -1,22 +1,41 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStores, useStoreState } from '../hooks/use-application';
+import { useIsKeyboardVisible } from '../hooks/use-is-keyboard-visible';
 import { durationsMs, GUTTER } from '../theme';
+import { useHasOpenSheet } from './sheet/sheet-store';
+import { useHighestAnchorTop } from './toast-anchor';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 const MESSAGE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 6000;
 
-/** Shows the current toast at the top, where it covers neither the controls nor the keyboard. */
+const MARGIN = 12;
+/** Clears one button on a screen that has no ToastAnchor. */
+const DEFAULT_CLEARANCE = 76;
+
+/** Near the thumb and above the screen's controls; at the top while a sheet or keyboard is up. */
+function useToastPosition(): { top: number } | { bottom: number } {
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const anchorTop = useHighestAnchorTop();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasOpenSheet = useHasOpenSheet();
+  if (isKeyboardVisible || hasOpenSheet) return { top: insets.top + MARGIN };
+  const clearance =
+    anchorTop === Infinity ? insets.bottom + DEFAULT_CLEARANCE : frame.height - anchorTop;
+  return { bottom: clearance + MARGIN };
+}
+
 export function ToastHost(): ReactElement | null {
   const { dismiss } = useStores().toast;
   const toast = useStoreState('toast', (state) => state.toast);
   const isForeground = useStoreState('device', (state) => state.isForeground);
-  const insets = useSafeAreaInsets();
+  const position = useToastPosition();
 
   useEffect(() => {
     if (!toast || !isForeground) return;
@@ -30,9 +49,9 @@ export function ToastHost(): ReactElement | null {
   return (
     <Animated.View
       key={message}
-      entering={FadeInUp.duration(durationsMs.control)}
+      entering={FadeIn.duration(durationsMs.control)}
       pointerEvents="box-none"
-      style={{ position: 'absolute', top: insets.top + 64, left: GUTTER, right: GUTTER }}
+      style={{ position: 'absolute', left: GUTTER, right: GUTTER, ...position }}
     >
       <View
         role="status"

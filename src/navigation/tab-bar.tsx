@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../components/icon';
 import { MiniPlayer } from '../components/playback/mini-player';
 import { Text } from '../components/text';
+import { ToastAnchor } from '../components/toast-anchor';
 import { Touchable } from '../components/touchable';
 import type { TabParams } from '../hooks/use-app-navigation';
 import { useStoreState } from '../hooks/use-application';
@@ -30,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View className="bg-bar" style={{ paddingBottom: insets.bottom }}>
+    <ToastAnchor className="bg-bar" style={{ paddingBottom: insets.bottom }}>
       {source && !isMixerSelected && <MiniPlayer source={source} />}
       <View role="tablist" className="flex-row border-t border-outline">
         {state.routes.map((route, index) => {
@@ -57,6 +58,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           );
         })}
       </View>
-    </View>
+    </ToastAnchor>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SheetPanel } from './sheet-panel';
-import { useSheetStore } from './sheet-store';
+import { useHasOpenSheet, useSheetStore } from './sheet-store';
 
 function SheetStack(): ReactNode {
   const sheets = useSheetStore((state) => state.sheets);
@@ -17,7 +17,7 @@ function SheetStack(): ReactNode {
  * and iOS drops one that opens while another closes.
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const hasOpenSheet = useSheetStore((state) => state.sheets.some((sheet) => sheet.isOpen));
+  const hasOpenSheet = useHasOpenSheet();
   return (
     <>
       <View className="flex-1" collapsable={false} aria-hidden={hasOpenSheet}>

@@ -15,6 +15,10 @@ export interface SheetEntry {
 /** The sheets on screen, the topmost last. */
 export const useSheetStore = create<{ sheets: SheetEntry[] }>(() => ({ sheets: [] }));
 
+export function useHasOpenSheet(): boolean {
+  return useSheetStore((state) => state.sheets.some((sheet) => sheet.isOpen));
+}
+
 export function showSheet(entry: SheetEntry): void {
   useSheetStore.setState(({ sheets }) => ({
     sheets: sheets.some(({ id }) => id === entry.id)

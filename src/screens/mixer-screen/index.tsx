@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { TransportControls } from '../../components/playback/transport-controls';
 import { SaveMixButton } from '../../components/save-mix-button';
 import { Sheet } from '../../components/sheet';
+import { ToastAnchor } from '../../components/toast-anchor';
 import { MIX_SOURCE } from '../../core/playback';
 import { EmptySlot } from './empty-slot';
 import { MixSlot } from './mix-slot';
@@ -38,13 +39,13 @@ export function MixerScreen(): ReactElement {
         </View>
         {isEmpty && <StarterMixes />}
       </ScrollView>
-      <View className="py-4">
+      <ToastAnchor className="py-4">
         <TransportControls
           source={MIX_SOURCE}
           disabled={availableSounds.length === 0}
           action={<SaveMixButton disabled={availableSounds.length === 0} />}
         />
-      </View>
+      </ToastAnchor>
       <Sheet isOpen={isPickerOpen} title={t('addSound')} hasOwnScroll onClose={closePicker}>
         <SoundPicker onDone={closePicker} />
       </Sheet>

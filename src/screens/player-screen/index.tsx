@@ -11,6 +11,7 @@ import { TransportControls } from '../../components/playback/transport-controls'
 import { Screen } from '../../components/screen';
 import { Scrim } from '../../components/scrim';
 import { Text } from '../../components/text';
+import { ToastAnchor } from '../../components/toast-anchor';
 import { useAppNavigation, type ScreenProps } from '../../hooks/use-app-navigation';
 import { DriftingArtwork } from './drifting-artwork';
 import { usePlayerScreen } from './use-player-screen';
@@ -61,7 +62,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
         />
       </View>
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow justify-end pb-4">
-        <View className="px-7">
+        <ToastAnchor className="px-7">
           <Text variant="overline">{t(`common:categories.${sound.category}`)}</Text>
           <Text variant="hero" role="heading" className="mt-1">
             {sound.name}
@@ -72,7 +73,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
           ) : (
             <SoloVolumeControl name={sound.name} />
           )}
-        </View>
+        </ToastAnchor>
         <View className="mt-5">
           <TransportControls
             source={source}
