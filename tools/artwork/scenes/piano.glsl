@@ -1,10 +1,11 @@
 // Piano keyboard under one lamp: ray-marched keys, a mirror fallboard and depth of field.
 // Units are white-key widths. z runs along the keyboard and x from the fallboard to the key fronts.
 // samples: 32
+#include "studio"
 
 const vec3 LIGHT_POSITION = vec3(5.5, 8., 15.), LAMP = vec3(1., .72, .46);
 const vec3 WINE = vec3(.5, .035, .06);
-const float FAR_RANGE = 60.;
+const float IVORY = 0., LACQUER = 1., FELT = 2.;
 
 float getWhiteKeyDistance(vec3 point) {
   point.z = fract(point.z) - .5;
@@ -27,23 +28,10 @@ float getCaseDistance(vec3 point) {
   return min(fallboard, getBoxDistance(point.xy - vec2(3., -1.9), vec2(3.7, 1.)) - .12);
 }
 
-float getFeltDistance(vec3 point) {
-  return length(point.xy) - .09;
-}
-
-float getSceneDistance(vec3 point) {
-  float keys = min(getWhiteKeyDistance(point), getBlackKeyDistance(point));
-  return min(keys, min(getCaseDistance(point), getFeltDistance(point)));
-}
-
-float traceRay(vec3 origin, vec3 ray, float maximumRange) {
-  float range = .01;
-  for (int index = 0; index < 110 && range < maximumRange; index++) {
-    float clearance = getSceneDistance(origin + ray * range);
-    if (clearance < .0003 * range + .001) break;
-    range += clearance;
-  }
-  return range;
+vec2 getSurface(vec3 point) {
+  vec2 surface = vec2(min(getBlackKeyDistance(point), getCaseDistance(point)), LACQUER);
+  surface = selectNearest(surface, vec2(getWhiteKeyDistance(point), IVORY));
+  return selectNearest(surface, vec2(length(point.xy) - .09, FELT));
 }
 
 vec3 getEnvironmentColor(vec3 ray) {
@@ -71,8 +59,8 @@ float getLampFalloff(vec3 point) {
 
 vec3 getIrradiance(vec3 point, vec3 normal) {
   vec3 toLight = normalize(LIGHT_POSITION + vec3(sampleDisc(2.) * 1.8, 0.) - point);
-  float visibility = step(2., traceRay(point + normal * .015, toLight, 2.));
-  float occlusion = saturate(getSceneDistance(point + normal * .3) / .3);
+  float visibility = step(2., traceSurface(point + normal * .015, toLight, vec2(.01, 2.)).x);
+  float occlusion = saturate(getSurface(point + normal * .3).x / .3);
   vec3 direct = LAMP * 1.9 * saturate(dot(normal, toLight)) * visibility;
   vec3 ambient = (WINE * .08 + LAMP * .13) * occlusion * getRamp(-.9, 0., point.y);
   return (direct + ambient) * getLampFalloff(point);
@@ -90,14 +78,13 @@ vec3 renderScene(vec2 position) {
   vec3 color = getRoomLights(position);
   float throughput = 1.;
   for (int bounce = 0; bounce < 3 && throughput > .003; bounce++) {
-    float range = traceRay(origin, ray, FAR_RANGE);
-    if (range >= FAR_RANGE) {
+    vec2 hit = traceSurface(origin, ray, vec2(.01, 60.));
+    if (hit.y < 0.) {
       if (bounce > 0) color += throughput * getEnvironmentColor(ray);
       break;
     }
-    vec3 point = origin + ray * range, normal = GET_NORMAL(getSceneDistance, point, .004);
-    float nearest = getSceneDistance(point) + 1e-4;
-    bool isFelt = getFeltDistance(point) < nearest, isIvory = getWhiteKeyDistance(point) < nearest;
+    vec3 point = origin + ray * hit.x, normal = getSurfaceNormal(point);
+    bool isFelt = hit.y == FELT, isIvory = hit.y == IVORY;
     vec3 albedo = isIvory ? vec3(.9, .88, .82) : isFelt ? vec3(.2, .004, .008) : vec3(.0015);
     color += throughput * albedo * getIrradiance(point, normal);
     throughput *= isFelt ? 0. : getReflectance(point, normal, ray);

@@ -1,10 +1,11 @@
 // A hammered bronze bowl and its mallet on a polished surface, with rings and incense smoke.
 // samples: 24
-// crop: 0 0.08 0.9
+// crop: 0 0.02 0.9
+#include "studio"
 
 const vec3 BRONZE = vec3(.95, .6, .22), BOWL_CENTER = vec3(0., .7, 0.);
 const vec3 MALLET_CENTER = vec3(.12, .115, -1.42), MALLET_AXIS = vec3(.955, -.03, .295);
-const float FAR_RANGE = 10.;
+const float BOWL = 0., MALLET = 1.;
 
 // The light that a hit emits toward the ray, and how the ray continues.
 struct Surface {
@@ -30,24 +31,14 @@ float getMalletDistance(vec3 point) {
   float head = getBoxDistance(profile + vec2(0., .42), vec2(.08, .23)) - .035;
   float radius = .045 + .032 * getGaussian(profile.y - .2, .2);
   radius += .04 * getGaussian(profile.y + .02, .025) + .028 * getGaussian(profile.y - .53, .02);
-  float handle = getBoxDistance(profile + vec2(0., .05), vec2(radius - .02, .66)) - .02;
+  float handle = getBoxDistance(profile - vec2(0., .2), vec2(radius - .02, .41)) - .02;
   float ferrule = getBoxDistance(profile + vec2(0., .125), vec2(.09, .025)) - .012;
   float pommel = distance(profile, vec2(0., .66)) - .085;
   return min(min(head, ferrule), min(handle * .7, pommel));
 }
 
-float getSceneDistance(vec3 point) {
-  return min(getBowlDistance(point), getMalletDistance(point));
-}
-
-float traceRay(vec3 origin, vec3 ray, float maximumRange) {
-  float range = .01;
-  for (int index = 0; index < 90 && range < maximumRange; index++) {
-    float clearance = getSceneDistance(origin + ray * range);
-    if (clearance < .0008) break;
-    range += clearance;
-  }
-  return range;
+vec2 getSurface(vec3 point) {
+  return selectNearest(vec2(getBowlDistance(point), BOWL), vec2(getMalletDistance(point), MALLET));
 }
 
 // Returns the offset to the nearest hammer mark.
@@ -124,18 +115,18 @@ float getSmokeDensity(vec2 point) {
 
 vec3 renderScene(vec2 position) {
   vec3 origin = vec3(0., 2.9, -6.);
-  vec3 ray = createCameraRay(position, origin, vec3(0., .3, -.45), 2.05, .04);
+  vec3 ray = createCameraRay(position, origin, vec3(0., .3, -.45), 2.05, .02);
   vec3 color = vec3(.002, .034, .036) * getGaussian(distance(position, vec2(0., .5)), .36);
   vec3 smoke = vec3(.42, .5, .45) * getSmokeDensity(position - vec2(-.15, .2));
   vec3 throughput = vec3(1);
   for (int bounce = 0; bounce < 4; bounce++) {
     float floorRange = ray.y < 0. ? -origin.y / ray.y : 99.;
-    float maximumRange = min(floorRange, FAR_RANGE), range = traceRay(origin, ray, maximumRange);
+    vec2 hit = traceSurface(origin, ray, vec2(.01, min(floorRange, 10.)));
     Surface surface;
-    if (range < maximumRange) {
-      origin += ray * range;
-      vec3 normal = GET_NORMAL(getSceneDistance, origin, .002);
-      if (getBowlDistance(origin) < getMalletDistance(origin)) surface = shadeBowl(origin, normal);
+    if (hit.y >= 0.) {
+      origin += ray * hit.x;
+      vec3 normal = getSurfaceNormal(origin);
+      if (hit.y == BOWL) surface = shadeBowl(origin, normal);
       else surface = shadeMallet(origin, normal, ray);
       if (bounce == 0) smoke = vec3(0);
     } else if (floorRange < 99.) {

@@ -2,16 +2,14 @@
 // The record has radius 1 and lies in the plane y = 0.
 // samples: 24
 // crop: 0 0.03 0.92
+#include "studio"
 
 const vec3 LAMP = vec3(1., .62, .3), FILL = vec3(.2, .42, .75);
 const vec3 LAMP_POSITION = vec3(-2.2, 2.3, 3.), FILL_POSITION = vec3(3.2, 1.8, 1.8);
 const vec3 ARM_PIVOT = vec3(.86, .2, 1.), ARM_BEND = vec3(.86, .17, -.05);
 const vec3 HEADSHELL = vec3(.6, .135, -.45);
-const float LABEL_RADIUS = .33, PLINTH_HEIGHT = -.17, FAR_RANGE = 9.;
-
-float getCylinderDistance(vec3 point, float radius, float halfHeight) {
-  return getBoxDistance(vec2(length(point.xz), point.y), vec2(radius, halfHeight) - .008) - .008;
-}
+const float LABEL_RADIUS = .33, PLINTH_HEIGHT = -.17;
+const float METAL = 0., CARTRIDGE = 1., RECORD = 2., PLINTH = 3.;
 
 // The z axis runs along the headshell, toward the pivot.
 vec3 getHeadshellPoint(vec3 point) {
@@ -32,42 +30,34 @@ float getMetalDistance(vec3 point) {
     getSegmentDistance(point, ARM_BEND, HEADSHELL + vec3(.05, .006, .077))) - .021;
   vec3 local = getHeadshellPoint(point);
   float shell = getBoxDistance(local + vec3(0., .005, .04), vec3(.048, .004, .11)) - .006;
-  float collar = getCylinderDistance((local - vec3(0., .007, .11)).xzy, .032, .04);
+  float collar = getCylinderDistance((local - vec3(0., .007, .11)).xzy, vec2(.032, .04), .008);
   float fingerLift = getSegmentDistance(local, vec3(.04, 0., -.07), vec3(.17, .035, -.07)) - .007;
   float stylus = getSegmentDistance(local, vec3(0., -.1, -.07), vec3(0., -.135, -.12)) - .004;
   float screws = length(vec3(abs(local.x) - .026, local.y - .003, local.z + .06)) - .012;
   float head = min(min(shell, collar), min(fingerLift, min(stylus, screws)));
 
   vec3 pivot = point - ARM_PIVOT;
-  float bearing = getCylinderDistance(pivot + vec3(0., .15, 0.), .075, .21);
-  float base = getCylinderDistance(pivot + vec3(0., .31, 0.), .19, .06);
-  float counterweight = getCylinderDistance((pivot - vec3(0., 0., .27)).xzy, .09, .075);
+  float bearing = getCylinderDistance(pivot + vec3(0., .15, 0.), vec2(.075, .21), .008);
+  float base = getCylinderDistance(pivot + vec3(0., .31, 0.), vec2(.19, .06), .008);
+  float weight = getCylinderDistance((pivot - vec3(0., 0., .27)).xzy, vec2(.09, .075), .008);
   float spindle = getSegmentDistance(point, vec3(0), vec3(0., .07, 0.)) - .022;
-  float platter = getCylinderDistance(point + vec3(0., .085, 0.), 1.03, .06);
-  return min(min(min(tube, head), min(bearing, base)), min(counterweight, min(spindle, platter)));
+  float platter = getCylinderDistance(point + vec3(0., .085, 0.), vec2(1.03, .06), .008);
+  return min(min(min(tube, head), min(bearing, base)), min(weight, min(spindle, platter)));
 }
 
 float getRecordDistance(vec3 point) {
-  return getCylinderDistance(point + vec3(0., .01, 0.), 1., .01);
+  return getCylinderDistance(point + vec3(0., .01, 0.), vec2(1., .01), .008);
 }
 
 float getPlinthDistance(vec3 point) {
   return getBoxDistance(point - vec3(.05, PLINTH_HEIGHT - .2, .15), vec3(1.4, .17, 1.35)) - .03;
 }
 
-float getSceneDistance(vec3 point) {
-  float arm = min(getMetalDistance(point), getCartridgeDistance(point));
-  return min(arm, min(getRecordDistance(point), getPlinthDistance(point)));
-}
-
-float traceRay(vec3 origin, vec3 ray, float maximumRange) {
-  float range = .004;
-  for (int index = 0; index < 70 && range < maximumRange; index++) {
-    float clearance = getSceneDistance(origin + ray * range);
-    if (clearance < .0006) break;
-    range += clearance;
-  }
-  return range;
+vec2 getSurface(vec3 point) {
+  vec2 surface = vec2(getMetalDistance(point), METAL);
+  surface = selectNearest(surface, vec2(getCartridgeDistance(point), CARTRIDGE));
+  surface = selectNearest(surface, vec2(getRecordDistance(point), RECORD));
+  return selectNearest(surface, vec2(getPlinthDistance(point), PLINTH));
 }
 
 // Anisotropic highlight: groove walls reflect wherever the half vector is normal to the groove.
@@ -104,23 +94,22 @@ vec3 shadeRecord(vec3 point, vec3 ray, float visibility) {
 }
 
 vec3 getEnvironmentColor(vec3 ray) {
-  float lamp = getGaussian(distance(ray, normalize(LAMP_POSITION)), .42);
-  float fill = getGaussian(distance(ray, normalize(FILL_POSITION)), .5);
-  float bounce = getGaussian(distance(ray, normalize(vec3(-1., .6, -.7))), .55);
+  float lamp = getSoftbox(ray, LAMP_POSITION, .42);
+  float fill = getSoftbox(ray, FILL_POSITION, .5);
+  float bounce = getSoftbox(ray, vec3(-1., .6, -.7), .55);
   return LAMP * (5. * lamp + .9 * bounce + .12 * saturate(ray.y)) + FILL * fill * .9;
 }
 
-vec3 shadeSurface(vec3 point, vec3 ray) {
-  vec3 normal = GET_NORMAL(getSceneDistance, point, .001);
+vec3 shadeSurface(vec3 point, vec3 ray, float material) {
+  vec3 normal = getSurfaceNormal(point);
   vec3 toLamp = normalize(LAMP_POSITION + vec3(sampleDisc(2.) * .6, 0.) - point);
-  float visibility = step(1.2, traceRay(point + normal * .003, toLamp, 1.2));
-  float nearest = getSceneDistance(point) + 1e-5;
-  if (getRecordDistance(point) < nearest) return shadeRecord(point, ray, visibility);
+  float visibility = step(1.2, traceSurface(point + normal * .003, toLamp, vec2(.004, 1.2)).x);
+  if (material == RECORD) return shadeRecord(point, ray, visibility);
 
   vec3 reflection = getEnvironmentColor(reflect(ray, normal));
-  if (getMetalDistance(point) < nearest) return reflection * (point.y < -.02 ? .12 : .55);
+  if (material == METAL) return reflection * (point.y < -.02 ? .12 : .55);
   vec3 light = LAMP * (saturate(dot(normal, toLamp)) * visibility + .1);
-  if (getCartridgeDistance(point) < nearest) return vec3(.5, .03, .02) * (light + .25);
+  if (material == CARTRIDGE) return vec3(.5, .03, .02) * (light + .25);
   float grain = sampleFbm(point.xz * vec2(1.5, 30.) + sampleNoise(point.xz * 2.) * 3., 4);
   vec3 walnut = vec3(.2, .075, .035) * grain * getGaussian(distance(point.xz, vec2(-.6, 1.)), 1.5);
   return walnut * light;
@@ -141,7 +130,7 @@ vec3 getRoomLights(vec2 position) {
 vec3 renderScene(vec2 position) {
   vec3 origin = vec3(.5, 2.5, -2.9);
   vec3 ray = createCameraRay(position + vec2(0., .02), origin, vec3(.07, 0., -.15), 1.66, .035);
-  float range = traceRay(origin, ray, FAR_RANGE);
+  vec2 hit = traceSurface(origin, ray, vec2(2., 9.));
   vec3 color = getRoomLights(position);
-  return range < FAR_RANGE ? color * .5 + shadeSurface(origin + ray * range, ray) : color;
+  return hit.y < 0. ? color : color * .5 + shadeSurface(origin + ray * hit.x, ray, hit.y);
 }

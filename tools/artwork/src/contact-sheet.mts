@@ -28,6 +28,10 @@ export function createContactSheet(sceneIds: string[]): string {
     rows.push(['(', ...tiles, '+append', ')']);
   }
   const outputPath = prepareFilePath(OUTPUT_DIRECTORY, 'contact-sheet.png');
-  runProgram('convert', [['-background', BACKGROUND_COLOR], ...rows, ['-append', outputPath]]);
+  runProgram('convert', [
+    ['-background', BACKGROUND_COLOR],
+    ...rows,
+    ['-append', '+repage', outputPath],
+  ]);
   return outputPath;
 }
