@@ -17,6 +17,7 @@ from lowtide.chat.models import ChatQuota
 from lowtide.chat.schemas import ChatRequest
 from lowtide.database import SessionFactory
 from lowtide.errors import ApiError
+from lowtide.time_zones import get_time_zone_or_utc
 
 DAILY_LIMIT = 10
 # The first reply and two retries after a lost connection count as one message.
@@ -53,7 +54,7 @@ async def reserve_reply(
     session: AsyncSession, *, install_id: UUID, chat_request: ChatRequest, now: datetime
 ) -> Reservation:
     """Count one reply, or raise chat_limit_reached. The row stays locked until the commit."""
-    next_midnight = _get_next_midnight(now, ZoneInfo(chat_request.time_zone or "UTC"))
+    next_midnight = _get_next_midnight(now, get_time_zone_or_utc(chat_request.time_zone))
     result = await session.scalars(
         _INSERT_OR_LOCK_QUOTA,
         {"install_id": install_id, "resets_at": next_midnight, "reply_counts": {}},

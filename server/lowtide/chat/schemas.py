@@ -3,7 +3,6 @@ from typing import Annotated, Literal, Self
 from pydantic import Field, model_validator
 
 from lowtide.schemas import ApiModel
-from lowtide.time_zones import TimeZoneName
 
 MAX_USER_TEXT_LENGTH = 2000
 MAX_ASSISTANT_TEXT_LENGTH = 8000
@@ -33,8 +32,11 @@ class ChatRequest(ApiModel):
         default=None,
         description="A random id. Up to two retries with the same id and messages are not counted.",
     )
-    time_zone: TimeZoneName | None = Field(
-        default=None, description="The IANA zone whose midnight resets the limit; UTC if absent."
+    # An unknown zone is accepted, because rejecting it would also block the crisis reply.
+    time_zone: str | None = Field(
+        default=None,
+        max_length=64,
+        description="The IANA zone whose midnight resets the limit; UTC if absent or unknown.",
     )
 
     @model_validator(mode="after")

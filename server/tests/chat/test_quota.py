@@ -129,6 +129,13 @@ async def test_resets_at_midnight_on_a_23_hour_day(client, clock):
     assert await get_remaining_messages(client) == 10
 
 
+@pytest.mark.parametrize("time_zone", ["GMT+02:00", "../Europe/Lisbon"])
+async def test_an_unknown_time_zone_does_not_block_a_message(client, time_zone):
+    response = await send_message(client, timeZone=time_zone)
+
+    assert response.status_code == 200
+
+
 async def test_a_time_zone_in_the_next_day_gives_no_new_messages(client):
     await send_messages(client, 10, timeZone="UTC")
 

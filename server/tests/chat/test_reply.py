@@ -233,7 +233,7 @@ async def test_logs_no_message_text(client, upstream, caplog):
         pytest.param(build_body("a" * 2001), id="long text"),
         pytest.param(build_body("\ud800"), id="lone surrogate"),
         pytest.param(build_body(messageId="a" * 65), id="long message id"),
-        pytest.param(build_body(timeZone="../Europe/Lisbon"), id="unknown time zone"),
+        pytest.param(build_body(timeZone="x" * 65), id="oversized time zone"),
     ],
 )
 async def test_rejects_an_invalid_request(client, body):
