@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/prerequisites.mts';
 
+const screenshotProject = { testMatch: 'e2e/screenshots/*.spec.ts', timeout: 240_000 };
+
 export default defineConfig({
+  testDir: 'e2e',
   globalSetup: './e2e/support/serve-preview.ts',
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'output/e2e',
   reporter: 'list',
@@ -24,12 +27,14 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: 'e2e/*.spec.ts' },
-    { name: 'screenshots', testMatch: 'e2e/screenshots/*.spec.ts' },
+    { name: 'benchmark', testMatch: 'e2e/benchmarks/*.spec.ts', timeout: 600_000 },
+    { ...screenshotProject, name: 'screenshots', metadata: { variant: '390' } },
     {
+      ...screenshotProject,
       name: 'screenshots-small',
-      testMatch: 'e2e/screenshots/*.spec.ts',
+      metadata: { variant: '320' },
       use: { viewport: { width: 320, height: 568 } },
     },
-    { name: 'benchmark', testMatch: 'e2e/benchmarks/*.spec.ts', timeout: 600_000 },
-  ].map((project) => ({ ...project, testDir: 'e2e' })),
+    { ...screenshotProject, name: 'screenshots-large-text', metadata: { variant: 'large-text' } },
+  ],
 });

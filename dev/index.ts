@@ -14,7 +14,7 @@ const apiUrl = getDevApiUrl(isBrowser);
 const services = {
   ...createServices(apiUrl),
   ...(isBrowser && createBrowserStandIns()),
-  ...createPremiumStandIns(isBrowser),
+  ...createPremiumStandIns(),
   ...createReminderStandIns(isBrowser, apiUrl),
   ...createPrivacyStandIns(isBrowser),
 };

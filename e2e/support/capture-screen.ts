@@ -12,6 +12,20 @@ async function applySafeAreaInsets(page) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
+/** Doubles text as a phone's text size setting does, up to each Text's maxFontSizeMultiplier. */
+function enlargeText() {
+  for (const element of document.querySelectorAll('[dir="auto"]:not([data-enlarged])')) {
+    if (/feather/i.test(element.style.fontFamily)) continue;
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    const scale = Math.min(2, fiber?.memoizedProps.maxFontSizeMultiplier ?? 2);
+    for (const property of ['fontSize', 'lineHeight']) {
+      element.style[property] = `${parseFloat(element.style[property]) * scale}px`;
+    }
+    element.dataset.enlarged = '';
+  }
+}
+
 /** The `test` of screenshot files. */
 export const screenshotTest = test.extend({
   page: async ({ page }, provide) => {
@@ -20,11 +34,16 @@ export const screenshotTest = test.extend({
   },
 });
 
-/** Saves output/screenshots/WIDTH/NAME.png, and fails on a serious accessibility violation. */
+/** Saves output/screenshots/VARIANT/NAME.png, and fails on a serious accessibility violation. */
 export async function captureScreen(page, name) {
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  const { variant } = test.info().project.metadata;
+  if (variant === 'large-text') await page.evaluate(enlargeText);
+  // A lazy image outside the viewport would never complete.
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => Object.assign(image, { loading: 'eager' }).complete),
+  );
   await page.waitForTimeout(SETTLE_MS);
-  await page.screenshot({ path: `output/screenshots/${page.viewportSize().width}/${name}.png` });
+  await page.screenshot({ path: `output/screenshots/${variant}/${name}.png` });
 
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const seriousViolations = violations

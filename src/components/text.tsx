@@ -32,9 +32,11 @@ export const textStyles = {
   },
 } satisfies Record<string, TextStyle>;
 
+const LARGE_FONT_SIZE = 36;
+
 /** Text follows the system size up to 200%; large type stops earlier, as it does in the system. */
 function getMaxFontScale(fontSize: number): number {
-  return fontSize > 20 ? 1.3 : 2;
+  return Math.min(2, Math.max(1.3, LARGE_FONT_SIZE / fontSize));
 }
 
 export interface TextProps extends NativeTextProps {

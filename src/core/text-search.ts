@@ -1,4 +1,5 @@
-function foldText(text: string): string {
+/** Removes the differences that a search ignores: case, accents and curly apostrophes. */
+export function foldText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -6,10 +7,12 @@ function foldText(text: string): string {
     .toLowerCase();
 }
 
+export function splitQueryWords(query: string): string[] {
+  return foldText(query).split(/[\s-]+/);
+}
+
 /** Returns whether `text` contains every word of `query`, ignoring case and accents. */
 export function matchesQuery(text: string, query: string): boolean {
   const foldedText = foldText(text);
-  return foldText(query)
-    .split(/[\s-]+/)
-    .every((word) => foldedText.includes(word));
+  return splitQueryWords(query).every((word) => foldedText.includes(word));
 }
