@@ -1,7 +1,7 @@
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, Request
+from fastapi import APIRouter, Depends, Query, Request, Response
 
 from lowtide.database import DatabaseSession
 from lowtide.dependencies import ClientAddress
@@ -33,9 +33,16 @@ async def _limit_request_rate(
     )
 
 
+async def _forbid_caching(response: Response) -> None:
+    """Keep the URL, which holds a location, out of the phone's HTTP cache."""
+    response.headers["Cache-Control"] = "no-store"
+
+
 Source = Annotated[WeatherSource, Depends(_get_weather_source)]
 
-router = APIRouter(tags=["weather"], dependencies=[Depends(_limit_request_rate)])
+router = APIRouter(
+    tags=["weather"], dependencies=[Depends(_limit_request_rate), Depends(_forbid_caching)]
+)
 
 
 @router.get("/weather")

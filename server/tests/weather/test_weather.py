@@ -45,6 +45,11 @@ async def test_rounds_coordinates_before_sending_them(client, open_meteo):
     assert (query["latitude"], query["longitude"]) == ("48.86", "2.35")
 
 
+@pytest.mark.parametrize("path", [FORECAST_PATH, SEARCH_PATH])
+async def test_a_response_is_never_cached(client, path):
+    assert (await client.get(path)).headers["Cache-Control"] == "no-store"
+
+
 async def test_sends_the_api_key(client, open_meteo, settings):
     settings.weather_api_key = SecretStr("secret")
 
