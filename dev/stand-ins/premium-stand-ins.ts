@@ -1,5 +1,13 @@
-import type { PremiumServices } from '../../src/services/premium-services';
+import { randomUUID } from 'expo-crypto';
 
-export function createPremiumStandIns(_isBrowser: boolean): Partial<PremiumServices> {
-  return {};
+import type { PremiumServices } from '../../src/services/premium-services';
+import { createFakeBilling } from '../../test/fakes/billing';
+
+/** A development build has no store either, so phones and the browser get the same stand-ins. */
+export function createPremiumStandIns(): PremiumServices {
+  return {
+    billing: createFakeBilling(randomUUID),
+    openSubscriptionSettings: async () =>
+      console.info("Stand-in: a release opens the store's subscriptions page here."),
+  };
 }

@@ -1,3 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
+import { createFakeBilling } from './billing';
+
 export function createFakePremiumServices() {
-  return {};
+  return {
+    billing: createFakeBilling(randomUUID),
+    openSubscriptionSettings: jest.fn(async () => {}),
+  };
 }

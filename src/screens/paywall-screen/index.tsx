@@ -1,12 +1,69 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen } from '../../components/screen';
-import { ScreenTitle } from '../../components/screen-title';
+import { Button } from '../../components/button';
+import { IconButton } from '../../components/icon-button';
+import { PremiumArtwork } from '../../components/premium-artwork';
+import { Scrim } from '../../components/scrim';
+import { Text } from '../../components/text';
+import { ToastAnchor } from '../../components/toast-anchor';
+import { useAppNavigation, type ScreenProps } from '../../hooks/use-app-navigation';
+import { useStoreState } from '../../hooks/use-application';
+import { Benefits } from './benefits';
+import { PurchaseOptions } from './purchase-options';
+import { useAutomaticReturn } from './use-automatic-return';
 
-export function PaywallScreen(): ReactElement {
+const MIN_ARTWORK_HEIGHT = 84;
+
+export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
+  const { t } = useTranslation(['paywall', 'common']);
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const isPremium = useStoreState('entitlement', (state) => state.isPremium);
+  const closePaywall = () => navigation.goBack();
+  useAutomaticReturn(isPremium);
+
   return (
-    <Screen>
-      <ScreenTitle title="Paywall" />
-    </Screen>
+    <View className="flex-1 bg-background" onAccessibilityEscape={closePaywall}>
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + 4 }}
+      >
+        <View
+          className="grow justify-end px-5"
+          style={{ paddingTop: insets.top + MIN_ARTWORK_HEIGHT }}
+        >
+          <PremiumArtwork contentPosition={{ top: '24%', left: '50%' }} />
+          <Scrim edge="bottom" height={170} />
+          <ToastAnchor>
+            <Text variant="screenTitle" role="heading" aria-live="polite">
+              {t(isPremium ? 'success.title' : 'title')}
+            </Text>
+          </ToastAnchor>
+        </View>
+        <View className="px-5">
+          <Text color="secondary">
+            {t(isPremium ? 'success.message' : `reasons.${route.params.reason}`)}
+          </Text>
+          <Benefits isUnlocked={isPremium} />
+          {isPremium ? (
+            <Button label={t('success.action')} onPress={closePaywall} className="mb-4 mt-2" />
+          ) : (
+            <PurchaseOptions />
+          )}
+        </View>
+      </ScrollView>
+      <Scrim edge="top" height={insets.top + 40} opacity={0.5} />
+      <View className="absolute right-4" style={{ top: insets.top + 12 }}>
+        <IconButton
+          icon="x"
+          variant="overArtwork"
+          label={t('common:close')}
+          onPress={closePaywall}
+        />
+      </View>
+    </View>
   );
 }

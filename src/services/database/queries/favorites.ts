@@ -4,7 +4,8 @@ import type { SqlExecutor } from '../database';
 export function selectFavorites(database: SqlExecutor): Promise<Favorite[]> {
   return database.select(
     favoriteSchema,
-    'SELECT id, kind, ref_id AS refId, added_at AS addedAt FROM favorites ORDER BY added_at DESC',
+    `SELECT id, kind, ref_id AS refId, added_at AS addedAt
+     FROM favorites ORDER BY added_at DESC, rowid DESC`,
   );
 }
 

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { findSounds, type Scene } from '../core/catalog';
+import { useStoreState } from '../hooks/use-application';
+import { useIsLocked } from '../hooks/use-is-locked';
+import { isSourcePlaying } from '../stores/playback/playback-store';
+import { joinSoundNames } from '../stores/playback/source-summary';
+import { Artwork } from './artwork';
+import { LockBadge } from './lock-badge';
+import { PlayingBars } from './playing-bars';
+import { Scrim } from './scrim';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface SceneCardProps {
+  scene: Scene;
+  isCompact?: boolean;
+  onPress(): void;
+}
+
+export function SceneCard({ scene, isCompact, onPress }: SceneCardProps): ReactElement {
+  const { id, name } = scene;
+  const { t } = useTranslation('calm');
+  const soundsById = useStoreState('catalog', (state) => state.soundsById);
+  const sounds = findSounds(soundsById, scene.soundIds);
+  const detail = joinSoundNames(sounds);
+  const isLocked = useIsLocked(scene);
+  const hasFreeBadge = useStoreState('entitlement', (state) => !state.isPremium && !scene.premium);
+  const isPlaying = useStoreState('playback', (state) =>
+    isSourcePlaying(state, { kind: 'scene', sceneId: id }),
+  );
+  const openLabelKey = hasFreeBadge ? 'openFreeScene' : 'openScene';
+
+  return (
+    <Touchable
+      label={t(isLocked ? 'lockedScene' : openLabelKey, { name, detail })}
+      onPress={onPress}
+      className={`justify-end overflow-hidden rounded-card bg-surface px-4 pb-3.5 pt-12 ${isCompact ? 'min-h-[124px]' : 'min-h-[204px]'}`}
+    >
+      <Artwork
+        url={scene.imageUrl}
+        placeholderUrl={sounds[0]?.thumbnailUrl}
+        contentPosition={{ top: '43%', left: '50%' }}
+        recyclingKey={id}
+      />
+      <Scrim edge="bottom" height={isCompact ? '80%' : '56%'} opacity={0.85} />
+      <Text variant={isCompact ? 'barTitle' : 'sheetTitle'} numberOfLines={2}>
+        {name}
+      </Text>
+      <Text variant="caption" numberOfLines={2}>
+        {detail}
+      </Text>
+      {isLocked && <LockBadge />}
+      {hasFreeBadge && (
+        <View className="absolute right-2.5 top-2.5 min-h-8 justify-center rounded-full bg-background/60 px-3">
+          <Text variant="captionStrong" color="active" maxFontSizeMultiplier={1.4}>
+            {t('free')}
+          </Text>
+        </View>
+      )}
+      {isPlaying && (
+        <View className="absolute left-2.5 top-2.5 h-8 w-8 items-center justify-center rounded-full bg-background/60">
+          <PlayingBars />
+        </View>
+      )}
+      <View
+        className={`absolute inset-0 rounded-card ${isPlaying ? 'border-[1.5px] border-active' : 'border border-active/5'}`}
+      />
+    </Touchable>
+  );
+}
