@@ -1,4 +1,4 @@
-const ESM_PACKAGES = '@shopify/flash-list|p-limit|yocto-queue';
+const ESM_PACKAGES = '@shopify/flash-list|fast-check|p-limit|pure-rand|yocto-queue';
 
 function createProject(platform) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);

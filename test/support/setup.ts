@@ -11,3 +11,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 800 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+// The phone presets have no XMLHttpRequest, so requests reach the scripted API through Node.
+jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));

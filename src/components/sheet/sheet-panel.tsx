@@ -80,7 +80,6 @@ export function SheetPanel({ sheet, isTopmost }: SheetPanelProps): ReactElement 
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={isTopmost}
       aria-hidden={!isTopmost}
       onAccessibilityEscape={onClose}
       style={[
