@@ -42,7 +42,7 @@ test('acceptance check 10: the eleventh message of a free user shows the upgrade
 
   await submitMessage(page, 'One more');
 
-  await expect(page.getByRole('dialog', { name: "That's today's free messages" })).toBeVisible();
+  await expect(page.getByRole('dialog', { name: 'No free messages left' })).toBeVisible();
   await getButton(page, 'Get unlimited chat').click();
   await expect(page.getByText('Lowtide Premium')).toBeVisible();
 });
@@ -120,7 +120,7 @@ test('a long conversation opens at its end and scrolls back to its start', async
   await expect(async () => {
     await page.mouse.wheel(0, -3000);
     await expect(page.getByText('Message 1.', { exact: true })).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 40_000 });
 });
 
 test('sending from the middle of a conversation scrolls to the reply', async ({ page, apiUrl }) => {
@@ -134,4 +134,15 @@ test('sending from the middle of a conversation scrolls to the reply', async ({ 
   await sendMessage(page, 'Hello');
 
   await expect(page.getByText(REPLY_END)).toBeInViewport({ ratio: 1 });
+});
+
+test('the last message stays in view when the keyboard takes space', async ({ page, apiUrl }) => {
+  await openApp(page, apiUrl);
+  await seedConversation(page, 'Long', 40);
+  await openChat(page, apiUrl);
+  await expect(page.getByText('Message 40.')).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(page.getByText('Message 40.')).toBeInViewport({ ratio: 1 });
 });

@@ -1,4 +1,5 @@
 import { describeMessages, launchChat } from '../support/launch-chat';
+import { launchPremiumApplication } from '../support/premium';
 import { flushPromises } from '../support/wait-until';
 
 function failWrites({ services }) {
@@ -170,6 +171,16 @@ test.each([
   await chat.failExchange('Hello', errorCode);
 
   expect(chat.chatReply.getState().isUpgradePromptOpen).toBe(expected);
+});
+
+test('a premium user at the limit is verified again instead of prompted', async () => {
+  const chat = await launchChat(launchPremiumApplication);
+  const refresh = jest.spyOn(chat.purchases, 'refresh');
+
+  await chat.failExchange('Hello', 'chat_limit_reached');
+
+  expect(refresh).toHaveBeenCalled();
+  expect(chat.chatReply.getState().isUpgradePromptOpen).toBe(false);
 });
 
 test('sending the draft clears it', async () => {

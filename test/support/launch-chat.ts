@@ -2,8 +2,8 @@ import { launchApplication } from './launch-application';
 import { flushPromises } from './wait-until';
 
 /** Opens the application, with functions that play the server's part of an exchange. */
-export async function launchChat() {
-  const application = await launchApplication();
+export async function launchChat(launch = launchApplication) {
+  const application = await launch();
   const { services, stores } = application;
   const requests = services.chatRequests;
 

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
 import { TextInput } from '../../components/text-input';
 import { ToastAnchor } from '../../components/toast-anchor';
+import { Touchable } from '../../components/touchable';
 import { countExcessCharacters, isDraftValid } from '../../core/chat';
 import { useApplication, useStoreState } from '../../hooks/use-application';
 import { useRemainingMessages } from './use-remaining-messages';
@@ -47,7 +48,7 @@ export function Composer(): ReactElement {
   }
 
   return (
-    <ToastAnchor className="gap-2 px-4 pb-2 pt-1.5">
+    <ToastAnchor className="gap-2 px-5 pb-2 pt-1.5">
       <View className="min-h-[18px]">
         <ComposerStatus draft={draft} />
       </View>
@@ -61,13 +62,13 @@ export function Composer(): ReactElement {
           className="max-h-32 min-h-11 min-w-0 flex-1 px-0 pb-2.5 pt-2.5 web:[field-sizing:content]"
         />
         {hasPendingReply ? (
-          <IconButton
-            icon="square"
-            variant="plain"
+          <Touchable
             label={t('composer.stop')}
             onPress={stores.chatReply.stop}
-            className="bg-track"
-          />
+            className="h-11 w-11 items-center justify-center rounded-full bg-active"
+          >
+            <View className="h-3.5 w-3.5 rounded-sm bg-inverse" />
+          </Touchable>
         ) : (
           <IconButton
             icon="arrow-up"

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
 
 import { Text } from '../../components/text';
 import type { ChatMessage } from '../../core/chat';
@@ -8,25 +8,23 @@ import { useStores, useStoreState } from '../../hooks/use-application';
 import { GUTTER } from '../../theme';
 import { AssistantBubble, UserBubble } from './message-bubble';
 import { useDayLabel } from './use-day-label';
+import { useScrollPinning } from './use-scroll-pinning';
 
+/**
+ * The day heading is part of its message's row. The list keeps its scroll position by the first
+ * visible row, and a separate heading row would disappear when an older page is prepended.
+ */
 interface ListRow {
-  type: ChatMessage['role'] | 'day';
-  key: string;
-  /** In a day row, the first message of that day. */
   message: ChatMessage;
-}
-
-function createMessageRow(message: ChatMessage): ListRow {
-  return { type: message.role, key: message.id, message };
+  isFirstOfDay: boolean;
 }
 
 function createRows(messages: ChatMessage[]): ListRow[] {
   const dates = messages.map(({ createdAt }) => formatLocalDate(new Date(createdAt)));
-  return messages.flatMap((message, index): ListRow[] =>
-    dates[index] === dates[index - 1]
-      ? [createMessageRow(message)]
-      : [{ type: 'day', key: `day-${message.id}`, message }, createMessageRow(message)],
-  );
+  return messages.map((message, index) => ({
+    message,
+    isFirstOfDay: dates[index] !== dates[index - 1],
+  }));
 }
 
 function DayHeading({ timestamp }: { timestamp: string }): ReactElement {
@@ -37,43 +35,39 @@ function DayHeading({ timestamp }: { timestamp: string }): ReactElement {
   );
 }
 
-function renderRow({ item: { type, message } }: { item: ListRow }): ReactElement {
-  if (type === 'day') return <DayHeading timestamp={message.createdAt} />;
-  return type === 'user' ? <UserBubble message={message} /> : <AssistantBubble message={message} />;
+function renderRow({ item: { message, isFirstOfDay } }: { item: ListRow }): ReactElement {
+  const Bubble = message.role === 'user' ? UserBubble : AssistantBubble;
+  return (
+    <>
+      {isFirstOfDay && <DayHeading timestamp={message.createdAt} />}
+      <Bubble message={message} />
+    </>
+  );
 }
 
 /** The open conversation. It starts at the end, and loads older pages as the user scrolls up. */
 export function MessageList(): ReactElement {
   const { chatHistory } = useStores();
-  const listRef = useRef<FlashListRef<ListRow>>(null);
   const messages = useStoreState('chatHistory', (state) => state.messages);
   const pendingReply = useStoreState('chatReply', (state) => state.pendingReply);
   const lastMessage = messages.at(-1);
   const isAwaitingReply = lastMessage?.status === 'sending';
+  const pinningProps = useScrollPinning<ListRow>(isAwaitingReply);
 
   const messageRows = useMemo(() => createRows(messages), [messages]);
   const rows =
     isAwaitingReply && pendingReply
-      ? [...messageRows, createMessageRow(pendingReply)]
+      ? [...messageRows, { message: pendingReply, isFirstOfDay: false }]
       : messageRows;
-
-  // The list follows new content only from near its end, and the user may send from anywhere.
-  useEffect(() => {
-    if (isAwaitingReply) listRef.current?.scrollToEnd({ animated: false });
-  }, [isAwaitingReply]);
 
   return (
     <FlashList
-      ref={listRef}
+      {...pinningProps}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      maintainVisibleContentPosition={{
-        startRenderingFromBottom: true,
-        autoscrollToBottomThreshold: 0.2,
-        animateAutoScrollToBottom: false,
-      }}
+      keyExtractor={(row) => row.message.id}
+      getItemType={(row) => row.message.role}
+      maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
       onStartReached={chatHistory.loadOlderMessages}
       onStartReachedThreshold={1}
       keyboardDismissMode="on-drag"

@@ -41,7 +41,7 @@ export function Welcome(): ReactElement {
         <Text variant="sheetTitle" role="heading" className="text-center">
           {t('welcome.title')}
         </Text>
-        <Text color="secondary" className="mt-1.5 max-w-[280px] text-center">
+        <Text color="secondary" className="mt-1.5 max-w-[300px] text-center">
           {t('welcome.message')}
         </Text>
       </View>
@@ -59,9 +59,6 @@ export function Welcome(): ReactElement {
           </Touchable>
         ))}
       </View>
-      <Text variant="caption" color="secondary" className="mt-3 text-center">
-        {t('welcome.disclaimer')}
-      </Text>
     </ScrollView>
   );
 }

@@ -13,12 +13,17 @@ import { CityResults } from './city-results';
 import { useCitySearch } from './use-city-search';
 
 interface CityPickerProps {
+  autoFocus?: boolean;
   locationFailure?: LocationFailure;
   onSelected?(): void;
 }
 
 /** Searches for a city. Until a name is typed, it offers the phone's location. */
-export function CityPicker({ locationFailure, onSelected }: CityPickerProps): ReactElement {
+export function CityPicker({
+  autoFocus,
+  locationFailure,
+  onSelected,
+}: CityPickerProps): ReactElement {
   const { t } = useTranslation('weather');
   const { services, stores } = useApplication();
   const [text, setText] = useState('');
@@ -47,9 +52,15 @@ export function CityPicker({ locationFailure, onSelected }: CityPickerProps): Re
   return (
     <>
       <View className="px-5 pb-3">
-        <SearchField label={t('search.label')} value={text} onChangeText={setText} />
+        <SearchField
+          label={t('search.label')}
+          value={text}
+          onChangeText={setText}
+          autoFocus={autoFocus}
+        />
       </View>
       <ScrollView
+        tabIndex={0}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-3 px-5 pb-5"
@@ -62,7 +73,7 @@ export function CityPicker({ locationFailure, onSelected }: CityPickerProps): Re
             action={failure === 'location_denied' ? settingsAction : undefined}
           />
         )}
-        {query === '' && (
+        {query === '' && !isPermissionDenied && (
           <RowGroup>
             <Row icon="navigation" title={t('location.use')} onPress={selectDeviceLocation} />
           </RowGroup>

@@ -84,16 +84,14 @@ export function CityResults({ query, search, onSelect }: CityResultsProps): Reac
         return <Banner icon="search" message={t('search.noResults', { query })} />;
       }
       return (
-        <>
-          <RowGroup>
-            {search.cities.map((city) => (
-              <CityRow key={city.id} city={city} onPress={() => onSelect(city)} />
-            ))}
-          </RowGroup>
-          <Text variant="caption" color="secondary" className="text-center">
+        <RowGroup>
+          {search.cities.map((city) => (
+            <CityRow key={city.id} city={city} onPress={() => onSelect(city)} />
+          ))}
+          <Text variant="caption" color="secondary" className="px-4 py-2.5">
             {t('search.credit')}
           </Text>
-        </>
+        </RowGroup>
       );
   }
 }

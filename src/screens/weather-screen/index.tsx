@@ -7,10 +7,10 @@ import { NavigationBar } from '../../components/navigation-bar';
 import { Screen } from '../../components/screen';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
+import { CitySearchBackdrop, WeatherBackdrop } from './backdrops';
 import { CityPicker } from './city-picker';
 import { ReportSkeleton } from './report-skeleton';
 import { useWeatherScreen } from './use-weather-screen';
-import { WeatherBackdrop } from './weather-backdrop';
 import { WeatherReport } from './weather-report';
 
 export function WeatherScreen(): ReactElement {
@@ -44,7 +44,11 @@ export function WeatherScreen(): ReactElement {
 
   const hasArtwork = reading !== null && !blockingFailure;
   return (
-    <Screen backdrop={hasArtwork && <WeatherBackdrop weather={reading} />}>
+    <Screen
+      backdrop={
+        blockingFailure ? <CitySearchBackdrop /> : reading && <WeatherBackdrop weather={reading} />
+      }
+    >
       <NavigationBar
         title={t('title')}
         isOverArtwork={hasArtwork}
@@ -61,7 +65,7 @@ export function WeatherScreen(): ReactElement {
       />
       {renderContent()}
       <Sheet hasOwnScroll isOpen={isPickerOpen} title={t('changeCity')} onClose={closePicker}>
-        <CityPicker onSelected={closePicker} />
+        <CityPicker autoFocus onSelected={closePicker} />
       </Sheet>
     </Screen>
   );

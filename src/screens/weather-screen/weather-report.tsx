@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { Banner } from '../../components/banner';
-import { Scrim } from '../../components/scrim';
 import type { City, WeatherReading } from '../../core/weather';
 import { findWeatherSound } from '../../core/weather-condition';
 import { useStoreState } from '../../hooks/use-application';
@@ -46,7 +45,6 @@ export function WeatherReport(props: WeatherReportProps): ReactElement {
       }
     >
       <View className="gap-3 px-5 pb-3">
-        <Scrim edge="bottom" height="135%" />
         <CurrentConditions city={city} weather={reading} />
         {!isOnline && <Banner icon="wifi-off" message={t('notice.offline')} />}
         {isOnline && failure && (

@@ -12,13 +12,13 @@ export interface ChatStores {
 
 export async function createChatStores(
   context: StoreContext,
-  { device }: BaseStores,
+  baseStores: BaseStores,
 ): Promise<ChatStores> {
   const [chatDraft, chatHistory] = await Promise.all([
     createChatDraftStore(context),
     createChatHistoryStore(context),
   ]);
-  const chatReply = createChatReplyStore(context, { chatDraft, chatHistory, device });
+  const chatReply = createChatReplyStore(context, { ...baseStores, chatDraft, chatHistory });
 
   /** A reply that ended after the deletion would create its conversation again. */
   async function deleteConversation(conversationId: string): Promise<void> {

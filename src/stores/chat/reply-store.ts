@@ -8,7 +8,7 @@ import {
 } from '../../core/chat';
 import { getApiErrorCode } from '../../services/api/api-error';
 import { CHAT_USAGE_QUERY_KEY } from '../../services/api/chat-api';
-import type { DeviceStore } from '../device-store';
+import type { BaseStores } from '../base-stores';
 import type { ReadonlyStore, StoreContext } from '../store-context';
 import type { ChatDraftStore } from './draft-store';
 import type { ChatHistoryStore, MessageBatch } from './history-store';
@@ -33,15 +33,14 @@ export interface ChatReplyStore extends ReadonlyStore<ChatReplyState> {
   closeUpgradePrompt(): void;
 }
 
-interface ChatReplyDependencies {
+interface ChatReplyDependencies extends Pick<BaseStores, 'device' | 'entitlement' | 'purchases'> {
   chatDraft: ChatDraftStore;
   chatHistory: ChatHistoryStore;
-  device: DeviceStore;
 }
 
 export function createChatReplyStore(
   { addCleanup, credentials, queryClient, services }: StoreContext,
-  { chatDraft, chatHistory, device }: ChatReplyDependencies,
+  { chatDraft, chatHistory, device, entitlement, purchases }: ChatReplyDependencies,
 ): ChatReplyStore {
   const store = createStore<ChatReplyState>(() => ({
     pendingReply: null,
@@ -100,6 +99,12 @@ export function createChatReplyStore(
     }
   }
 
+  /** A premium user reaches the limit only when the server has not seen the latest renewal. */
+  function handleDailyLimit(): void {
+    if (entitlement.getState().isPremium) void purchases.refresh();
+    else store.setState({ isUpgradePromptOpen: true });
+  }
+
   async function runExchange(message: ChatMessage, reply: ChatMessage): Promise<void> {
     const contextMessages = getContextMessages(chatHistory.getState().messages, message);
     if (!(await chatHistory.saveMessages([message])) || isClosed) return;
@@ -111,7 +116,7 @@ export function createChatReplyStore(
     // A reply that cannot be saved is still shown.
     await chatHistory.saveMessages(batch);
     chatHistory.showMessages(batch);
-    store.setState({ isUpgradePromptOpen: batch[0].errorCode === 'chat_limit_reached' });
+    if (batch[0].errorCode === 'chat_limit_reached') handleDailyLimit();
     void queryClient.invalidateQueries({ queryKey: [CHAT_USAGE_QUERY_KEY] });
   }
 
