@@ -1,0 +1,1 @@
+"""Seeded generators of the sound loops and alarm sounds."""

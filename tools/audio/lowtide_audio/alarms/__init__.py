@@ -1,0 +1,1 @@
+"""One module per alarm; each exports `render(loop)`. Mastering applies the crescendo."""

@@ -1,0 +1,1 @@
+"""One module per loop; each exports `render(loop)`, which returns a stereo signal."""

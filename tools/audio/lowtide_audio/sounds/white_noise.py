@@ -1,0 +1,9 @@
+"""White noise (+3 dB per octave), softened above 8 kHz."""
+
+from lowtide_audio.loop import Loop
+from lowtide_audio.noise import generate_noise
+from lowtide_audio.signals import Signal
+
+
+def render(loop: Loop) -> Signal:
+    return generate_noise(loop, {31.25: -24, 2000: -6, 8000: 0, 16_000: -7}, correlation=0.4)
