@@ -1,5 +1,17 @@
-export interface PrivacyServices {}
+import { Image } from 'expo-image';
+
+import { exportFiles, type ExportFiles } from './export-files';
+
+export interface PrivacyServices {
+  exportFiles: ExportFiles;
+  clearImageCaches(): Promise<void>;
+}
 
 export function createPrivacyServices(): PrivacyServices {
-  return {};
+  return {
+    exportFiles,
+    async clearImageCaches() {
+      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    },
+  };
 }

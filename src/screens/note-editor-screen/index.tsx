@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '../../components/screen';
-import { ScreenTitle } from '../../components/screen-title';
+import type { ScreenProps } from '../../hooks/use-app-navigation';
+import { NoteEditor } from './note-editor';
+import { StoredNoteEditor } from './stored-note-editor';
 
-export function NoteEditorScreen(): ReactElement {
+export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactElement {
+  const noteId = route.params?.noteId;
   return (
-    <Screen>
-      <ScreenTitle title="NoteEditor" />
+    <Screen hasBottomInset>
+      {noteId ? <StoredNoteEditor key={noteId} noteId={noteId} /> : <NoteEditor />}
     </Screen>
   );
 }

@@ -1,0 +1,5 @@
+import { useStoreState } from './use-application';
+
+export function useOpenTaskCount(): number {
+  return useStoreState('tasks', (state) => state.openCount);
+}

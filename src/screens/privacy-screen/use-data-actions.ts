@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '../../hooks/use-application';
+
+interface DataAction {
+  isBusy: boolean;
+  run(): Promise<void>;
+}
+
+/** Runs `action` once at a time, and shows `failureMessage` if it rejects. */
+function useDataAction(action: () => Promise<void>, failureMessage: string): DataAction {
+  const { toast } = useStores();
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function run(): Promise<void> {
+    if (isBusy) return;
+    setIsBusy(true);
+    await action().catch(() => toast.show({ message: failureMessage }));
+    setIsBusy(false);
+  }
+
+  return { isBusy, run };
+}
+
+export function useDataActions(): { dataExport: DataAction; deletion: DataAction } {
+  const { t } = useTranslation('privacy');
+  const { privacy } = useStores();
+  return {
+    dataExport: useDataAction(privacy.exportData, t('export.failed')),
+    deletion: useDataAction(privacy.deleteAllData, t('deletion.failed')),
+  };
+}
