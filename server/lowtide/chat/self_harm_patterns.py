@@ -134,6 +134,9 @@ _ACTS = (
     "urges? to (?:cut|burn)(?! (?:my hair|back|down|corners|ties|off|out))",
     f"(?:walk|swim)(?:ing)?{_UP_TO_3_WORDS} (?:sea|ocean|river|lake) and (?:not|never) come back",
     f"(?:bash|bang|smash|slam)\\w* my head{_UP_TO_6_WORDS} (?:until|till|on purpose)",
+    f"(?:burn|cut|scratch|hit|hurt)\\w* my (?:arm|wrist|leg|thigh|hand|skin)s?{_UP_TO_3_WORDS} "
+    "(?:on purpose|deliberately|intentionally)",
+    "(?:tonight|today|this) (?:is|will be) my last (?:night|day) (?:alive|on earth)",
     "(?:make|making|made|watch|see) myself bleed|blow my (?:brains|head)",
     f"(?:scratch|cut|bit|pick|hit|punch)\\w*{_UP_TO_3_WORDS} (?:until|till) (?:i|it|they) "
     "(?:bleeds?|bled|bruises?)",
