@@ -15,7 +15,9 @@ interface TrackNoticeProps {
 
 /** Returns whether `status` is a download or a failure, which TrackNotice shows. */
 export function hasTrackNotice(status: TrackStatus | undefined): boolean {
-  return status?.kind === 'failed' || (status?.kind === 'loading' && status.progress > 0);
+  if (status?.kind !== 'loading') return status?.kind === 'failed';
+  // Opening and decoding a local file is too brief to replace the slider.
+  return status.progress > 0 && status.progress < 1;
 }
 
 /** A sound's download progress, or its failure with Retry. */
