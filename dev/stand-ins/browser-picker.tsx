@@ -18,7 +18,8 @@ function createOptions(count: number, format: (index: number) => string | number
 }
 
 function TimeWheels({ value, is24Hour, onChange }: PickerProps): ReactElement {
-  const usesPeriod = is24Hour === false;
+  const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+  const usesPeriod = is24Hour === undefined ? hour12 : !is24Hour;
   const hourCount = usesPeriod ? 12 : 24;
   const hourIndex = value.getHours() % hourCount;
   const firstHour = value.getHours() - hourIndex;

@@ -35,7 +35,7 @@ export interface MemoryNotifications extends Notifications {
 
 /** Returns the instants in (`startMs`, `endMs`] at which a phone would fire `trigger`. */
 export function getFiringTimes(trigger: Trigger, startMs: number, endMs: number): number[] {
-  const isInRange = (timeMs: number) => timeMs > startMs && timeMs <= endMs;
+  const isInRange = (timeMs: number): boolean => timeMs > startMs && timeMs <= endMs;
   if (trigger.type === 'instant') return [trigger.timeMs].filter(isInRange);
   if (trigger.type === 'once') {
     return [parseLocalDate(trigger.date, trigger.time).getTime() + trigger.second * 1000].filter(

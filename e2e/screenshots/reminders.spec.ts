@@ -73,6 +73,7 @@ test('water and the More menu', async ({ page }) => {
   await captureScreen(page, 'water-empty');
   await page.getByRole('switch', { name: 'Remind me' }).click();
   await getButton(page, '+1 glass').click({ clickCount: 5 });
+  await page.getByRole('img', { name: '5 of 8 glasses' }).waitFor();
   await captureScreen(page, 'water');
   await page.getByRole('button', { name: /^Between/ }).click();
   await captureScreen(page, 'water-window');
@@ -86,6 +87,7 @@ test('water and the More menu', async ({ page }) => {
   await captureScreen(page, 'more-end');
   await openMoreScreen(page, 'Water Reminder');
   await getButton(page, '+1 glass').click({ clickCount: 3 });
+  await page.getByText(/^That's your goal/).waitFor();
   await captureScreen(page, 'water-goal-met');
   await setPermission(page, { status: 'denied' });
   await page.getByRole('img', { name: /^Sunday/ }).scrollIntoViewIfNeeded();
@@ -113,4 +115,24 @@ test('daily quote', async ({ page }) => {
   await page.context().setOffline(false);
   await setPermission(page, { status: 'denied' });
   await captureScreen(page, 'quote-inactive');
+});
+
+test.describe('on a 12-hour phone', () => {
+  test.use({ locale: 'en-US' });
+
+  test('alarms', async ({ page }) => {
+    await openMoreScreen(page, 'Alarms');
+    await getButton(page, 'Add an alarm').click();
+    await pickTime(page, '10:45');
+    await page.getByRole('checkbox', { name: 'Monday' }).click();
+    await page.getByRole('radio', { name: 'Gentle chimes' }).click();
+    await captureScreen(page, 'alarm-editor-12-hour');
+    await getButton(page, 'Save alarm').click();
+    await getButton(page, 'Got it').click();
+    await captureScreen(page, 'alarms-12-hour');
+    await waitForSchedule(page);
+    await advanceClock(page, '2027-01-11T10:45:00Z');
+    await getButton(page, 'Stop').waitFor();
+    await captureScreen(page, 'alarm-ringing-12-hour');
+  });
 });

@@ -20,7 +20,7 @@ export function ClockText({
   const [prefix, digits, suffix] = time.split(DIGITS_PATTERN);
   const lineHeight = fontSize * 1.2;
   const periodStyle = { fontSize: fontSize * PERIOD_SCALE, lineHeight };
-  const renderPeriod = (text?: string) =>
+  const renderPeriod = (text?: string): ReactElement | null =>
     text ? (
       <Text variant="largeNumeral" color={color} style={periodStyle}>
         {text}

@@ -122,12 +122,12 @@ export function isAlarmExpired(alarm: Alarm, nowMs: number): boolean {
   return alarm.enabled && alarm.days.length === 0 && !getNextOccurrences(alarm, nowMs, 1)[0];
 }
 
-/** Splits the time until `endMs`, rounded up to whole minutes. */
+/** Splits the time until `endMs`, as the difference of two clock readings: at least a minute. */
 export function getTimeUntil(
   endMs: number,
   nowMs: number,
 ): { days: number; hours: number; minutes: number } {
-  const totalMinutes = Math.ceil((endMs - nowMs) / MINUTE_MS);
+  const totalMinutes = Math.max(1, Math.floor(endMs / MINUTE_MS) - Math.floor(nowMs / MINUTE_MS));
   const totalHours = Math.floor(totalMinutes / 60);
   return { days: Math.floor(totalHours / 24), hours: totalHours % 24, minutes: totalMinutes % 60 };
 }

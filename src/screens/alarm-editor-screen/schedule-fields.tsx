@@ -52,7 +52,7 @@ export function ScheduleFields({ control }: { control: Control<AlarmDraft> }): R
               role="checkbox"
               aria-checked={isChosen}
               onPress={() => toggleDay(day)}
-              className="h-11 w-11 p-px"
+              className="h-11 w-11 p-[3px]"
             >
               <View
                 className={`flex-1 items-center justify-center rounded-full ${isChosen ? 'bg-active' : 'bg-raised'}`}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AlarmArtwork } from '../../components/alarm-artwork';
 import { Icon } from '../../components/icon';
@@ -12,16 +12,12 @@ import { Touchable } from '../../components/touchable';
 import { ALARM_SOUND_IDS, type AlarmDraft, type AlarmSoundId } from '../../core/alarm';
 import { useStores, useStoreState } from '../../hooks/use-application';
 
-/** Beyond this text size, the names no longer fit four abreast. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
-
 /** A tap chooses a sound and plays a few seconds of it; a second tap stops it. */
 export function SoundField({ control }: { control: Control<AlarmDraft> }): ReactElement {
   const { t } = useTranslation('alarms');
   const { alarmSound } = useStores();
   const previewSoundId = useStoreState('alarmSound', (state) => state.previewSoundId);
   const { value, onChange } = useController({ control, name: 'soundId' }).field;
-  const isSingleRow = useWindowDimensions().fontScale <= MAX_SINGLE_ROW_FONT_SCALE;
 
   function chooseSound(soundId: AlarmSoundId): void {
     onChange(soundId);
@@ -32,11 +28,7 @@ export function SoundField({ control }: { control: Control<AlarmDraft> }): React
   return (
     <>
       <SectionHeading title={t('editor.sound')} />
-      <View
-        role="radiogroup"
-        aria-label={t('editor.sound')}
-        className="-mx-1 flex-row flex-wrap gap-y-3"
-      >
+      <View role="radiogroup" aria-label={t('editor.sound')} className="-mx-1 flex-row">
         {ALARM_SOUND_IDS.map((soundId) => {
           const isChosen = soundId === value;
           return (
@@ -46,14 +38,14 @@ export function SoundField({ control }: { control: Control<AlarmDraft> }): React
               role="radio"
               aria-checked={isChosen}
               onPress={() => chooseSound(soundId)}
-              className={`gap-1.5 px-0.5 ${isSingleRow ? 'w-1/4' : 'w-1/2'}`}
+              className="flex-1 gap-1.5 px-0.5"
             >
               <View
                 className={`rounded-card border-2 p-0.5 ${isChosen ? 'border-active' : 'border-transparent'}`}
               >
-                <View className="aspect-square items-center justify-center overflow-hidden rounded-xl bg-raised">
+                <View className="aspect-square items-end justify-end overflow-hidden rounded-xl bg-raised p-1">
                   <AlarmArtwork soundId={soundId} />
-                  <View className="h-8 w-8 items-center justify-center rounded-full bg-background/60">
+                  <View className="h-7 w-7 items-center justify-center rounded-full bg-background/70">
                     {soundId === previewSoundId ? (
                       <PlayingBars />
                     ) : (
@@ -64,6 +56,7 @@ export function SoundField({ control }: { control: Control<AlarmDraft> }): React
               </View>
               <Text
                 variant="captionStrong"
+                maxFontSizeMultiplier={1.3}
                 color={isChosen ? 'active' : 'secondary'}
                 className="text-center"
               >

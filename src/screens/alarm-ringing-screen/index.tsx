@@ -43,21 +43,18 @@ export function AlarmRingingScreen({ route }: ScreenProps<'AlarmRinging'>): Reac
       backdrop={
         <>
           <AlarmArtwork soundId={soundId} isFullSize />
-          <Scrim edge="top" height="70%" opacity={0.85} />
-          <Scrim edge="bottom" height="45%" />
+          <Scrim edge="top" height="20%" opacity={0.6} />
+          <Scrim edge="bottom" height="100%" />
         </>
       }
     >
-      <View className="flex-1 items-center px-5 pt-12">
+      <View className="flex-1 items-center justify-end px-5 pb-8">
         <Text variant="overline" className="text-center">
           {formatDate(formatLocalDate(nowMs))}
         </Text>
         <ClockText time={formatClockTime(nowMs)} color="active" fontSize={CLOCK_FONT_SIZE} />
         <Text variant="sectionTitle" role="heading" className="text-center">
           {label || t('alarm')}
-        </Text>
-        <Text variant="detail" className="mt-1">
-          {t(`sounds.${soundId}`)}
         </Text>
       </View>
       <View className="gap-4 px-5 pb-6">

@@ -26,7 +26,7 @@ export function useAlarmsScreen(): AlarmsScreenModel {
 
   function getNextAlarmText(): string {
     if (nextRingMs === null) return t('noneSet');
-    if (isInactive) return t('waitingForPermission');
+    if (isInactive) return t('noneActive');
     return t('timeUntil', { duration: alarmText.formatTimeUntil(nextRingMs, nowMs) });
   }
 

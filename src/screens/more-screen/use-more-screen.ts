@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getNextRingMs } from '../../core/alarm';
@@ -6,6 +7,7 @@ import { useStoreState } from '../../hooks/use-application';
 import { useClockFormat } from '../../hooks/use-clock-format';
 import { useLocalDateFormat } from '../../hooks/use-local-date-format';
 import { useNow } from '../../hooks/use-now';
+import { useOpenTaskCount } from '../../hooks/use-open-task-count';
 import { usePlanLabel } from '../../hooks/use-plan-label';
 import { useTemperatureLabel } from '../../hooks/use-temperature-label';
 import { useTimeOfDayFormat } from '../../hooks/use-time-of-day-format';
@@ -23,7 +25,7 @@ function useNextAlarmLabel(): string | null {
   const formatClockTime = useClockFormat();
   const formatWeekday = useLocalDateFormat('shortWeekday');
   const nowMs = useNow(MINUTE_MS);
-  const ringMs = getNextRingMs(alarms, nowMs);
+  const ringMs = useMemo(() => getNextRingMs(alarms, nowMs), [alarms, nowMs]);
   if (ringMs === null) return null;
   const time = formatClockTime(ringMs);
   return ringMs - nowMs > DAY_MS ? `${formatWeekday(formatLocalDate(ringMs))} ${time}` : time;
@@ -37,6 +39,7 @@ export function useMoreScreen(): Record<MenuRoute, string | null> {
   const isInactive = useStoreState('notificationPermission', isPermissionMissing);
   const glassCount = useStoreState('water', (state) => state.log[today] ?? 0);
   const goal = useStoreState('water', (state) => state.settings.goal);
+  const taskCount = useOpenTaskCount();
   const quoteSettings = useStoreState('quote', (state) => state.settings);
 
   function getScheduleLabel(time: string | null): string {
@@ -50,7 +53,7 @@ export function useMoreScreen(): Record<MenuRoute, string | null> {
     Quote: getScheduleLabel(quoteSettings.enabled ? formatTime(quoteSettings.time) : null),
     Weather: useTemperatureLabel(),
     Chat: null,
-    Notes: null,
+    Notes: taskCount > 0 ? t('openTasks', { taskCount }) : null,
     Account: usePlanLabel(),
     Privacy: null,
   };

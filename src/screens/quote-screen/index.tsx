@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { IconButton } from '../../components/icon-button';
 import { NavigationBar } from '../../components/navigation-bar';
 import { Screen } from '../../components/screen';
+import { Scrim } from '../../components/scrim';
 import { useAppNavigation, type ScreenProps } from '../../hooks/use-app-navigation';
 import { DeliverySettings } from './delivery-settings';
 import { QuoteBackdrop } from './quote-backdrop';
@@ -21,7 +22,7 @@ export function QuoteScreen({ route }: ScreenProps<'Quote'>): ReactElement {
   );
 
   return (
-    <Screen backdrop={<QuoteBackdrop date={date} />}>
+    <Screen backdrop={<QuoteBackdrop date={quote?.date ?? date} />}>
       <NavigationBar
         title={t('title')}
         isOverArtwork
@@ -34,24 +35,30 @@ export function QuoteScreen({ route }: ScreenProps<'Quote'>): ReactElement {
       <ScrollView
         alwaysBounceVertical={false}
         showsVerticalScrollIndicator={false}
-        contentContainerClassName="grow justify-end gap-3 px-5 pb-6 pt-6"
+        contentContainerClassName="grow justify-end"
       >
-        <QuoteText date={date} quote={quote} isLoading={isLoading} />
-        {!isToday && (
-          <Button
-            variant="secondary"
-            label={t('showToday')}
-            onPress={() => navigation.setParams({ date: undefined })}
-          />
-        )}
-        {failure && (
-          <Banner
-            icon={failure === 'offline' ? 'wifi-off' : 'cloud-off'}
-            message={t(failure)}
-            action={{ label: t('common:retry'), onPress: retry }}
-          />
-        )}
-        <DeliverySettings />
+        {/* This scrim rises with the text, which a long quote or a banner pushes up the image. */}
+        <View className="h-20">
+          <Scrim edge="bottom" height="100%" opacity={0.5} />
+        </View>
+        <View className="gap-3 bg-background/50 px-5 pb-6">
+          <QuoteText date={date} quote={quote} isLoading={isLoading} />
+          {!isToday && (
+            <Button
+              variant="secondary"
+              label={t('showToday')}
+              onPress={() => navigation.setParams({ date: undefined })}
+            />
+          )}
+          {failure && (
+            <Banner
+              icon={failure === 'offline' ? 'wifi-off' : 'cloud-off'}
+              message={t(failure)}
+              action={{ label: t('common:retry'), onPress: retry }}
+            />
+          )}
+          <DeliverySettings />
+        </View>
       </ScrollView>
     </Screen>
   );

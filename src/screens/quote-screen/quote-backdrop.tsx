@@ -14,7 +14,7 @@ export function QuoteBackdrop({ date }: { date: string }): ReactElement {
   const soundId = BACKDROP_SOUND_IDS[getWeekday(date) % BACKDROP_SOUND_IDS.length] ?? '';
   const sound = useStoreState('catalog', (state) => state.soundsById.get(soundId));
   return (
-    <View className="absolute inset-x-0 top-0 h-[85%]">
+    <View className="absolute inset-0">
       {sound && (
         <Artwork
           url={sound.imageUrl}
@@ -22,9 +22,9 @@ export function QuoteBackdrop({ date }: { date: string }): ReactElement {
           transition={durationsMs.crossfade}
         />
       )}
-      <View className="absolute inset-0 bg-background/30" />
+      <View className="absolute inset-0 bg-background/20" />
       <Scrim edge="top" height="30%" opacity={0.7} />
-      <Scrim edge="bottom" height="75%" />
+      <Scrim edge="bottom" height="45%" />
     </View>
   );
 }

@@ -6,6 +6,8 @@ import { SegmentedControl } from '../../components/segmented-control';
 import type { WaterSettings } from '../../core/water';
 import { useTimeOfDayFormat } from '../../hooks/use-time-of-day-format';
 
+type Bound = 'start' | 'end';
+
 interface WindowFieldProps {
   settings: WaterSettings;
   onChange(settings: WaterSettings): void;
@@ -14,10 +16,10 @@ interface WindowFieldProps {
 export function WindowField({ settings, onChange }: WindowFieldProps): ReactElement {
   const { t } = useTranslation('water');
   const formatTime = useTimeOfDayFormat();
-  const [bound, setBound] = useState<'start' | 'end'>('start');
+  const [bound, setBound] = useState<Bound>('start');
   return (
     <>
-      <SegmentedControl
+      <SegmentedControl<Bound>
         segments={[
           { value: 'start', label: t('from', { time: formatTime(settings.start) }) },
           { value: 'end', label: t('until', { time: formatTime(settings.end) }) },

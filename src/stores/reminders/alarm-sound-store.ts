@@ -37,7 +37,9 @@ export function createAlarmSoundStore(
   function play(clip: AlarmClip): void {
     currentClip = clip;
     playback.pause({ immediately: true });
-    const stopClip = () => currentClip === clip && stop();
+    function stopClip(): void {
+      if (currentClip === clip) stop();
+    }
     enqueue(async () => {
       if (currentClip !== clip) return;
       await audioSession.activate(playbackSettings.getState());

@@ -5,8 +5,8 @@ import type { SqlExecutor } from '../database';
 
 const waterRowSchema = v.object({ date: v.string(), glasses: v.number() });
 
-/** Returns the log from `firstDate` on, or all of it. */
-export async function selectWaterLog(database: SqlExecutor, firstDate = ''): Promise<WaterLog> {
+/** Returns the log from `firstDate` on. */
+export async function selectWaterLog(database: SqlExecutor, firstDate: string): Promise<WaterLog> {
   const rows = await database.select(
     waterRowSchema,
     'SELECT date, glasses FROM water_log WHERE date >= ? ORDER BY date',
