@@ -39,6 +39,7 @@ test('loading, failure and offline', async ({ page, apiUrl }) => {
   await page.unroute(weatherUrl);
   await getButton(page, 'Retry').click();
   await page.getByText('Your location').waitFor();
+  await captureScreen(page, 'weather-your-location');
   await page.context().setOffline(true);
   await captureScreen(page, 'weather-offline');
 });

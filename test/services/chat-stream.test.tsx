@@ -54,13 +54,12 @@ beforeEach(() => {
   jest.spyOn(appLifecycle, 'subscribe').mockReturnValue(() => {});
 });
 
-test.each([
-  ['Europe/Lisbon', 'Europe/Lisbon'],
-  ['GMT+02:00', null],
-])('the time zone %s is sent as %s', (timeZone, expected) => {
-  getCalendars.mockReturnValue([{ timeZone }]);
-
-  expect(openStream().request.body.timeZone).toBe(expected);
+test('the request has the message id, the messages and the time zone', () => {
+  expect(openStream().request.body).toEqual({
+    messageId: 'message-1',
+    messages: [{ role: 'user', text: 'Hello' }],
+    timeZone: 'Europe/Lisbon',
+  });
 });
 
 test('a fragment keeps its spaces when its event arrives in two chunks', () => {

@@ -9,9 +9,10 @@ import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import type { Conversation } from '../../core/chat';
+import { formatLocalDate } from '../../core/local-date';
 import { useStores, useStoreState } from '../../hooks/use-application';
 import { useClockFormat } from '../../hooks/use-clock-format';
-import { useDayLabel } from './use-day-label';
+import { useDayFormat } from '../../hooks/use-day-format';
 
 interface ConversationRowProps {
   conversation: Conversation;
@@ -24,7 +25,9 @@ function ConversationRow({ conversation, onOpen, onDelete }: ConversationRowProp
   const { id, title, updatedAt } = conversation;
   const isOpen = useStoreState('chatHistory', (state) => state.conversationId === id);
   const formatClockTime = useClockFormat();
-  const timeLabel = `${useDayLabel(updatedAt)}, ${formatClockTime(new Date(updatedAt))}`;
+  const formatDay = useDayFormat();
+  const instant = new Date(updatedAt);
+  const timeLabel = `${formatDay(formatLocalDate(instant))}, ${formatClockTime(instant)}`;
 
   return (
     <View className={`flex-row items-center rounded-card pr-1 ${isOpen ? 'bg-raised' : ''}`}>

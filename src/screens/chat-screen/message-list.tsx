@@ -5,9 +5,9 @@ import { Text } from '../../components/text';
 import type { ChatMessage } from '../../core/chat';
 import { formatLocalDate } from '../../core/local-date';
 import { useStores, useStoreState } from '../../hooks/use-application';
+import { useDayFormat } from '../../hooks/use-day-format';
 import { GUTTER } from '../../theme';
 import { AssistantBubble, UserBubble } from './message-bubble';
-import { useDayLabel } from './use-day-label';
 import { useScrollPinning } from './use-scroll-pinning';
 
 /**
@@ -28,9 +28,10 @@ function createRows(messages: ChatMessage[]): ListRow[] {
 }
 
 function DayHeading({ timestamp }: { timestamp: string }): ReactElement {
+  const formatDay = useDayFormat();
   return (
     <Text variant="caption" color="secondary" role="heading" className="pb-1.5 pt-3 text-center">
-      {useDayLabel(timestamp)}
+      {formatDay(formatLocalDate(new Date(timestamp)))}
     </Text>
   );
 }

@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
 import { formatLocalDate } from '../../core/local-date';
 import { useClockFormat } from '../../hooks/use-clock-format';
+import { useDayFormat } from '../../hooks/use-day-format';
 import { useToday } from '../../hooks/use-today';
 
 interface ReportFooterProps {
@@ -22,20 +22,20 @@ export function ReportFooter({
   onRefresh,
 }: ReportFooterProps): ReactElement {
   const { t } = useTranslation('weather');
-  const [{ languageTag }] = useLocales();
+  const formatDay = useDayFormat();
   const formatClockTime = useClockFormat();
   const today = useToday();
   const instant = new Date(fetchedAt);
   const time = formatClockTime(instant);
-  const day = instant.toLocaleDateString(languageTag, { day: 'numeric', month: 'short' });
+  const date = formatLocalDate(instant);
 
   return (
     <View className="flex-row items-center pl-1 pr-3">
       <View className="flex-1">
         <Text variant="captionStrong">
-          {formatLocalDate(instant) === today
+          {date === today
             ? t('lastUpdated', { time })
-            : t('lastUpdatedOnDay', { day, time })}
+            : t('lastUpdatedOnDay', { day: formatDay(date), time })}
         </Text>
         <Text variant="caption" color="secondary">
           {t('credit')}

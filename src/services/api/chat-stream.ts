@@ -30,15 +30,10 @@ export interface ChatReplyRequest {
 /** Posts the request exactly once. Rejects with ApiError, whose code is "stopped" on abort. */
 export type StreamChatReply = (request: ChatReplyRequest) => Promise<{ isCrisis: boolean }>;
 
-/** The server refuses a bare offset such as "GMT+02:00", and uses UTC without a zone. */
-function getIanaTimeZone(): string | null {
-  const [{ timeZone }] = getCalendars();
-  return timeZone?.includes('/') ? timeZone : null;
-}
-
 function openEventSource(request: ChatReplyRequest): EventSource<'delta' | 'done'> {
   const { apiUrl, headers, messageId, messages } = request;
-  const body: ApiSchemas['ChatRequest'] = { messageId, messages, timeZone: getIanaTimeZone() };
+  const [{ timeZone }] = getCalendars();
+  const body: ApiSchemas['ChatRequest'] = { messageId, messages, timeZone };
   return new EventSource(`${apiUrl}/chat`, {
     method: 'POST',
     headers: { ...headers, 'Content-Type': 'application/json' },
