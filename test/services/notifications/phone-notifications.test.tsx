@@ -1,4 +1,13 @@
-import * as ExpoNotifications from 'expo-notifications';
+import {
+  AndroidAudioUsage,
+  AndroidImportance,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
+  scheduleNotificationAsync,
+  setNotificationCategoryAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import appConfig from '../../../app.config';
@@ -19,7 +28,7 @@ beforeEach(() => jest.clearAllMocks());
 
 async function getRequest(content, trigger) {
   await createPhoneNotifications().schedule({ id: 'id', content, trigger });
-  return ExpoNotifications.scheduleNotificationAsync.mock.lastCall[0];
+  return scheduleNotificationAsync.mock.lastCall[0];
 }
 
 test('a daily alarm', async () => {
@@ -112,15 +121,13 @@ test('Snooze and Stop open the app on iOS only', async () => {
   await createPhoneNotifications().getPermission();
 
   const options = { opensAppToForeground: Platform.OS === 'ios' };
-  expect(ExpoNotifications.setNotificationCategoryAsync).toHaveBeenCalledWith('alarm', [
+  expect(setNotificationCategoryAsync).toHaveBeenCalledWith('alarm', [
     { identifier: 'snooze', buttonTitle: 'Snooze (10 min)', options },
     { identifier: 'stop', buttonTitle: 'Stop', options },
   ]);
 });
 
 test('Android has a channel for each sound on the alarm stream, and for water and the quote', async () => {
-  const { AndroidImportance, AndroidAudioUsage } = ExpoNotifications;
-
   await createPhoneNotifications().getPermission();
 
   const alarmChannels = ALARM_SOUND_IDS.map((soundId) => [
@@ -131,7 +138,7 @@ test('Android has a channel for each sound on the alarm stream, and for water an
       audioAttributes: { usage: AndroidAudioUsage.ALARM },
     },
   ]);
-  expect(ExpoNotifications.setNotificationChannelAsync.mock.calls).toMatchObject(
+  expect(setNotificationChannelAsync.mock.calls).toMatchObject(
     Platform.select({
       ios: [],
       android: [
@@ -149,7 +156,7 @@ test.each([
   ['push-id', true],
 ])('in the foreground, the system presents %s: %s', async (id, isShown) => {
   createPhoneNotifications().subscribe(() => {});
-  const [{ handleNotification }] = ExpoNotifications.setNotificationHandler.mock.lastCall;
+  const [{ handleNotification }] = setNotificationHandler.mock.lastCall;
 
   expect(await handleNotification(createNotification(id))).toMatchObject({
     shouldShowBanner: isShown,
@@ -159,7 +166,7 @@ test.each([
 
 test('the response that launched the app is reported and cleared', () => {
   const notification = createNotification('alarm_a_daily_07:00');
-  ExpoNotifications.getLastNotificationResponse.mockReturnValueOnce({
+  getLastNotificationResponse.mockReturnValueOnce({
     notification,
     actionIdentifier: 'snooze',
   });
@@ -172,15 +179,15 @@ test('the response that launched the app is reported and cleared', () => {
     deliveredAtMs: notification.date,
     action: 'snooze',
   });
-  expect(ExpoNotifications.clearLastNotificationResponse).toHaveBeenCalled();
+  expect(clearLastNotificationResponse).toHaveBeenCalled();
 });
 
 test('a push that launched the app is left for the push gateway', () => {
-  ExpoNotifications.getLastNotificationResponse.mockReturnValueOnce({
+  getLastNotificationResponse.mockReturnValueOnce({
     notification: createNotification('push-id'),
   });
 
   createPhoneNotifications().subscribe(() => {});
 
-  expect(ExpoNotifications.clearLastNotificationResponse).not.toHaveBeenCalled();
+  expect(clearLastNotificationResponse).not.toHaveBeenCalled();
 });
