@@ -15,8 +15,8 @@ export function SaveMixButton({ disabled }: { disabled: boolean }): ReactElement
   const { t } = useTranslation('savedMixes');
   const { loadedMix, isSaved, takenNames, suggestName, saveAsNew, updateMix } = useSaveMix();
   const [step, setStep] = useState<SaveStep | null>(null);
-  const closeSheet = () => setStep(null);
-  const askForName = () => setStep({ kind: 'name', initialName: suggestName() });
+  const closeSheet = (): void => setStep(null);
+  const askForName = (): void => setStep({ kind: 'name', initialName: suggestName() });
 
   async function closeAfter(save: Promise<boolean>): Promise<void> {
     if (await save) closeSheet();

@@ -16,11 +16,10 @@ import { Touchable } from './touchable';
 
 interface SceneCardProps {
   scene: Scene;
-  isCompact?: boolean;
   onPress(): void;
 }
 
-export function SceneCard({ scene, isCompact, onPress }: SceneCardProps): ReactElement {
+export function SceneCard({ scene, onPress }: SceneCardProps): ReactElement {
   const { id, name } = scene;
   const { t } = useTranslation('calm');
   const soundsById = useStoreState('catalog', (state) => state.soundsById);
@@ -37,21 +36,23 @@ export function SceneCard({ scene, isCompact, onPress }: SceneCardProps): ReactE
     <Touchable
       label={t(isLocked ? 'lockedScene' : openLabelKey, { name, detail })}
       onPress={onPress}
-      className={`justify-end overflow-hidden rounded-card bg-surface px-4 pb-3.5 pt-12 ${isCompact ? 'min-h-[124px]' : 'min-h-[204px]'}`}
+      className="min-h-[204px] justify-end overflow-hidden rounded-card bg-surface"
     >
       <Artwork
         url={scene.imageUrl}
         placeholderUrl={sounds[0]?.thumbnailUrl}
-        contentPosition={{ top: '43%', left: '50%' }}
+        contentPosition={{ top: '36%', left: '50%' }}
         recyclingKey={id}
       />
-      <Scrim edge="bottom" height={isCompact ? '80%' : '56%'} opacity={0.85} />
-      <Text variant={isCompact ? 'barTitle' : 'sheetTitle'} numberOfLines={2}>
-        {name}
-      </Text>
-      <Text variant="caption" numberOfLines={2}>
-        {detail}
-      </Text>
+      <View className="px-4 pb-3.5 pt-14">
+        <Scrim edge="bottom" height="100%" opacity={0.9} />
+        <Text variant="sheetTitle" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption" numberOfLines={2}>
+          {detail}
+        </Text>
+      </View>
       {isLocked && <LockBadge />}
       {hasFreeBadge && (
         <View className="absolute right-2.5 top-2.5 min-h-8 justify-center rounded-full bg-background/60 px-3">

@@ -42,6 +42,17 @@ test('a mix with a premium sound opens the Paywall and stays silent', async () =
   expect(stores.playback.getState().status).toBe('stopped');
 });
 
+test('a premium favorite sound opens the Paywall and stays silent', async () => {
+  const { stores } = await renderApp();
+  await act(() => stores.favorites.toggle('sound', 'blizzard'));
+  await openTab('Favorites');
+
+  await pressButton(/^Unlock Blizzard,/);
+
+  expect(await screen.findByText('That sound is part of Premium.')).toBeOnTheScreen();
+  expect(stores.playback.getState().status).toBe('stopped');
+});
+
 test('a rename that cannot be stored keeps the typed name', async () => {
   const { services, toast } = await renderFavoritesWithMix(['rain']);
   await pressButton('Options for Evening');

@@ -5,8 +5,6 @@ import { createFakeServices } from '../fakes/services';
 import { createSignInRoutes, EMAIL, SIGN_IN_CODE } from '../support/premium';
 import { openTab, pressButton, renderApp } from '../support/render-app';
 
-jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
-
 async function renderPaywall(options) {
   const application = await renderApp(options);
   await openTab('Calm');

@@ -51,10 +51,8 @@ export const MixCard = memo(function MixCard({
             {isLocked && <LockBadge />}
             <View className="min-h-[62px] flex-row items-center gap-2 py-2.5 pl-3.5 pr-[100px]">
               <View className="flex-1">
-                <Text variant="item" numberOfLines={2}>
-                  {name}
-                </Text>
-                <Text variant="caption" color="secondary" numberOfLines={2}>
+                <Text variant="item">{name}</Text>
+                <Text variant="caption" color="secondary">
                   {detail}
                 </Text>
               </View>

@@ -29,7 +29,8 @@ export const SoundRow = memo(function SoundRow({ favorite }: { favorite: Favorit
   const isLocked = useIsLocked(sound);
   const name = sound?.name ?? t('common:unavailable');
   const detail = sound?.description ?? t('unavailableSound');
-  const removeRow = () => removeSound(favorite, sound?.name ?? t('common:playback.sound'));
+  const removeRow = (): Promise<void> =>
+    removeSound(favorite, sound?.name ?? t('common:playback.sound'));
 
   return (
     <SwipeableRow actionLabel={t('remove')} icon="heart" onRemove={removeRow}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/button';
@@ -16,13 +16,16 @@ import { PurchaseOptions } from './purchase-options';
 import { useAutomaticReturn } from './use-automatic-return';
 
 const MIN_ARTWORK_HEIGHT = 84;
+/** Below this window width, the large title would wrap. */
+const NARROW_WIDTH = 360;
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation(['paywall', 'common']);
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const isPremium = useStoreState('entitlement', (state) => state.isPremium);
-  const closePaywall = () => navigation.goBack();
+  const closePaywall = (): void => navigation.goBack();
   useAutomaticReturn(isPremium);
 
   return (
@@ -38,7 +41,11 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
           <PremiumArtwork contentPosition={{ top: '24%', left: '50%' }} />
           <Scrim edge="bottom" height={170} />
           <ToastAnchor>
-            <Text variant="screenTitle" role="heading" aria-live="polite">
+            <Text
+              variant={isNarrow ? 'sectionTitle' : 'screenTitle'}
+              role="heading"
+              aria-live="polite"
+            >
               {t(isPremium ? 'success.title' : 'title')}
             </Text>
           </ToastAnchor>

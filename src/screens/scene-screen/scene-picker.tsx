@@ -30,9 +30,7 @@ export function ScenePicker(): ReactElement {
         <CardList
           items={scenes}
           getKey={(scene) => scene.id}
-          renderCard={(scene) => (
-            <SceneCard scene={scene} isCompact onPress={() => selectScene(scene.id)} />
-          )}
+          renderCard={(scene) => <SceneCard scene={scene} onPress={() => selectScene(scene.id)} />}
         />
       </Sheet>
     </>
