@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { createJsonSchema } from '../../core/json-schema';
-import type { SecureKey, SecureStorage } from '../../services/secure-storage';
+import type { SecureKey } from '../../services/secure-keys';
+import type { SecureStorage } from '../../services/secure-storage';
 
 /** Resolves to null when `key` holds nothing that satisfies `schema`. A read error rejects. */
 export async function readSecureJson<Value>(
