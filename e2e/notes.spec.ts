@@ -19,9 +19,7 @@ test.describe('tasks', () => {
     apiUrl,
   }) => {
     await openNotes(page, apiUrl, 'Tasks');
-    await getButton(page, 'Add your first task').click();
-    await getTextbox(page, 'Task').fill('Water the fern');
-    await getButton(page, 'Add task').click();
+    await addTasks(page, ['Water the fern']);
     await getCheckbox(page, 'Water the fern').click();
     await expect(getCheckbox(page, 'Water the fern')).toBeChecked();
 

@@ -17,9 +17,14 @@ export function getCheckbox(page, name) {
   return page.getByRole('checkbox', { name, exact: true });
 }
 
-/** Adds tasks so that they are listed in the order of `titles`. */
+/** Adds tasks to an empty list, so that they are listed in the order of `titles`. */
 export async function addTasks(page, titles) {
-  for (const title of titles.toReversed()) {
+  const [firstAddedTitle, ...otherTitles] = titles.toReversed();
+  await getButton(page, 'Add your first task').click();
+  await getTextbox(page, 'Task').fill(firstAddedTitle);
+  await getButton(page, 'Add task').click();
+  await expect(page.getByText('New task')).toBeHidden();
+  for (const title of otherTitles) {
     await getTextbox(page, 'Add a task').fill(title);
     await getTextbox(page, 'Add a task').press('Enter');
     await expect(getCheckbox(page, title)).toBeVisible();

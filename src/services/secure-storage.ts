@@ -1,15 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-/** The keychain cannot be enumerated, so every key is listed here for "Delete all data". */
-export const SECURE_KEYS = [
-  'installId',
-  'session',
-  'entitlement',
-  'pendingReceipts',
-  'pendingDeletion',
-] as const;
-
-export type SecureKey = (typeof SECURE_KEYS)[number];
+import type { SecureKey } from './secure-keys';
 
 export interface SecureStorage {
   /** Resolves to null for a missing key and rejects when the store cannot be read. */

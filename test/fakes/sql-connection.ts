@@ -1,8 +1,8 @@
 import { DatabaseSync } from 'node:sqlite';
 
 /** Real SQLite behind expo-sqlite's interface. Closing keeps the data, as a file would. */
-export function createSqlConnection() {
-  const sqlite = new DatabaseSync(':memory:', { enableForeignKeyConstraints: false });
+export function createSqlConnection(path = ':memory:') {
+  const sqlite = new DatabaseSync(path, { enableForeignKeyConstraints: false });
   return {
     sqlite,
     execAsync: async (sql) => sqlite.exec(sql),

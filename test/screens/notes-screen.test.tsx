@@ -49,7 +49,7 @@ test('the last open task offers no move into the done tasks', async () => {
 test('a date from the system dialog that has passed marks the task as overdue', async () => {
   const { services } = await renderNotes('Tasks', ['Call']);
   await pressButton('Call');
-  await userEvent.press(screen.getByRole('radio', { name: 'Other day' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'Other' }));
   await pressButton(/^Due date,/);
 
   await act(() => services.systemPicker.open.mock.lastCall[0].onChange(new Date(2020, 0, 15)));
@@ -68,7 +68,7 @@ test('a task without a title is refused beside its field', async () => {
 });
 
 test('quick add keeps its text when the save fails', async () => {
-  const { database } = await renderNotes('Tasks');
+  const { database } = await renderNotes('Tasks', ['Call']);
   await database.run('PRAGMA query_only = ON');
   await userEvent.paste(screen.getByLabelText('Add a task'), 'Water the fern');
 

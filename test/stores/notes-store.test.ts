@@ -74,6 +74,16 @@ test.each([
   expect(listIds(notes)).toEqual(expectedIds);
 });
 
+test('fast typing searches only for the last query', async () => {
+  const { notes, services } = await launchWithNotes([createNote('night')]);
+  const getAllAsync = jest.spyOn(services.sqlConnection, 'getAllAsync');
+
+  await Promise.all(['n', 'ni', 'nig'].map(notes.search));
+
+  const noteQueries = getAllAsync.mock.calls.filter(([sql]) => sql.includes('FROM notes'));
+  expect(noteQueries.map(([, [words]]) => words)).toEqual(['["nig"]']);
+});
+
 describe('with more notes than one page', () => {
   const storedNotes = Array.from({ length: 130 }, (_, index) => createNote(`note-${index}`));
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { IconButton } from '../../components/icon-button';
-import { useIsKeyboardVisible } from '../../hooks/use-is-keyboard-visible';
+import { useKeyboardOverlap } from '../../hooks/use-keyboard-overlap';
 
 interface EditorActionsProps {
   isBlank: boolean;
@@ -18,7 +18,7 @@ export function EditorActions({
   onDelete,
 }: EditorActionsProps): ReactElement | null {
   const { t } = useTranslation(['notes', 'common']);
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardOverlap() > 0;
 
   if (isKeyboardVisible) {
     return (

@@ -17,7 +17,7 @@ interface DragHandleProps {
 
 export function DragHandleIcon(): ReactElement {
   return (
-    <View className="w-12 grow items-center justify-center pr-0.5">
+    <View className="w-12 items-center justify-center pr-0.5">
       <Icon name="menu" size={18} color="inactive" />
     </View>
   );
@@ -37,7 +37,7 @@ export function DragHandle({ translationY, onStart, onEnd }: DragHandleProps): R
 
   return (
     <GestureDetector gesture={gesture}>
-      <View aria-hidden collapsable={false} style={{ alignSelf: 'stretch' }}>
+      <View aria-hidden collapsable={false} style={{ flexDirection: 'row' }}>
         <DragHandleIcon />
       </View>
     </GestureDetector>

@@ -5,51 +5,61 @@ import Animated, {
   useReducedMotion,
   type SharedValue,
 } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { getIndexAfterMove } from '../../core/reorder';
 import { durationsMs, GUTTER } from '../../theme';
-import { getDragTop, type Drag } from './use-drag-reorder';
+import { getDragTop, type DragStore } from './use-drag-reorder';
 
 /** How much wider than its list the dragged row is, on each side. */
 const OVERLAY_OUTSET = 4;
 
 interface DragCellProps {
-  drag: Drag | null;
+  dragStore: DragStore;
   index: number;
-  children: ReactNode;
+  /** `drawnIndex` is the index that the row would have after a drop now. */
+  children(drawnIndex: number): ReactNode;
 }
 
 /** Slides a row aside for the dragged one, which it hides. */
-export function DragCell({ drag, index, children }: DragCellProps): ReactElement {
+export function DragCell({ dragStore, index, children }: DragCellProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const isDragged = drag?.fromIndex === index;
-  const offset = drag && !isDragged ? (getIndexAfterMove(index, drag) - index) * drag.height : 0;
+  const { isDragged, drawnIndex, draggedHeight } = useStore(
+    dragStore,
+    useShallow(({ drag }) => ({
+      isDragged: drag?.fromIndex === index,
+      drawnIndex: drag && drag.fromIndex !== index ? getIndexAfterMove(index, drag) : index,
+      draggedHeight: drag?.height ?? 0,
+    })),
+  );
 
-  // At the drop, the offset must vanish in the same commit as the rows change places.
+  // At the drop, the offset must vanish in the same commit as the rows change order.
   return (
     <Animated.View
       style={{
         opacity: isDragged ? 0 : 1,
-        transform: [{ translateY: offset }],
-        transitionProperty: drag && !isMotionReduced ? 'transform' : 'none',
+        transform: [{ translateY: (drawnIndex - index) * draggedHeight }],
+        transitionProperty: draggedHeight > 0 && !isMotionReduced ? 'transform' : 'none',
         transitionDuration: durationsMs.control,
       }}
     >
-      {children}
+      {children(drawnIndex)}
     </Animated.View>
   );
 }
 
 interface DragOverlayProps {
-  drag: Drag;
+  dragStore: DragStore;
   translationY: SharedValue<number>;
   children: ReactNode;
 }
 
 /** Follows the finger above the list, which may recycle the dragged row's own cell. */
-export function DragOverlay({ drag, translationY, children }: DragOverlayProps): ReactElement {
+export function DragOverlay({ dragStore, translationY, children }: DragOverlayProps): ReactElement {
+  const drag = useStore(dragStore, (state) => state.drag);
   const followStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: getDragTop(drag, translationY.get()) }],
+    transform: [{ translateY: drag ? getDragTop(drag, translationY.get()) : 0 }],
   }));
   const margin = GUTTER - OVERLAY_OUTSET;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SectionHeading } from '../../components/section-heading';
-import { getIndexAfterMove, type IndexRange, type Move } from '../../core/reorder';
+import type { IndexRange, Move } from '../../core/reorder';
 import type { Task } from '../../core/task';
 import { useStores } from '../../hooks/use-application';
 import { useDayFormat } from '../../hooks/use-day-format';
@@ -53,28 +53,34 @@ export function TaskList({ items, onEdit }: TaskListProps): ReactElement {
     if (task && target && task !== target) void tasks.move(task.id, target.id);
   }
 
-  const { drag, translationY, startDrag, endDrag } = useDragReorder(listRef, getRange, moveEntry);
-  const draggedTask = drag && entries[drag.fromIndex];
+  const { dragStore, draggedIndex, translationY, startDrag, endDrag } = useDragReorder(
+    listRef,
+    getRange,
+    moveEntry,
+  );
+  const draggedTask = draggedIndex === null ? null : entries[draggedIndex];
 
   function renderEntry({ item, index }: { item: TaskListEntry; index: number }): ReactElement {
     if (item === null) return <SectionHeading title={t('tasks.doneHeading')} />;
     return (
-      <DragCell drag={drag} index={index}>
-        <TaskRow
-          {...dateProps}
-          task={item}
-          index={drag ? getIndexAfterMove(index, drag) : index}
-          range={getRange(index)}
-          handle={
-            <DragHandle
-              translationY={translationY}
-              onStart={() => startDrag(index)}
-              onEnd={endDrag}
-            />
-          }
-          onEdit={() => onEdit(item)}
-          onMove={(toIndex) => moveEntry({ fromIndex: index, toIndex })}
-        />
+      <DragCell dragStore={dragStore} index={index}>
+        {(drawnIndex) => (
+          <TaskRow
+            {...dateProps}
+            task={item}
+            index={drawnIndex}
+            range={getRange(index)}
+            handle={
+              <DragHandle
+                translationY={translationY}
+                onStart={() => startDrag(index)}
+                onEnd={endDrag}
+              />
+            }
+            onEdit={() => onEdit(item)}
+            onMove={(toIndex) => moveEntry({ fromIndex: index, toIndex })}
+          />
+        )}
       </DragCell>
     );
   }
@@ -90,17 +96,9 @@ export function TaskList({ items, onEdit }: TaskListProps): ReactElement {
         renderItem={renderEntry}
         onEndReached={tasks.loadMore}
       />
-      {drag && draggedTask && (
-        <DragOverlay drag={drag} translationY={translationY}>
-          <TaskContent
-            {...dateProps}
-            task={draggedTask}
-            handle={
-              <View>
-                <DragHandleIcon />
-              </View>
-            }
-          />
+      {draggedTask && (
+        <DragOverlay dragStore={dragStore} translationY={translationY}>
+          <TaskContent {...dateProps} task={draggedTask} handle={<DragHandleIcon />} />
         </DragOverlay>
       )}
     </View>

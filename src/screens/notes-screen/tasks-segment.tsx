@@ -16,19 +16,21 @@ export function TasksSegment({ onCreate, onEdit }: TasksSegmentProps): ReactElem
   const { t } = useTranslation('notes');
   const items = useStoreState('tasks', (state) => state.items);
 
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="check-circle"
+        title={t('tasks.empty.title')}
+        message={t('tasks.empty.message')}
+        action={{ label: t('tasks.empty.action'), onPress: onCreate }}
+      />
+    );
+  }
+
   return (
     <>
       <QuickAddField />
-      {items.length > 0 ? (
-        <TaskList items={items} onEdit={onEdit} />
-      ) : (
-        <EmptyState
-          icon="check-circle"
-          title={t('tasks.empty.title')}
-          message={t('tasks.empty.message')}
-          action={{ label: t('tasks.empty.action'), onPress: onCreate }}
-        />
-      )}
+      <TaskList items={items} onEdit={onEdit} />
     </>
   );
 }

@@ -1,13 +1,16 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import { clamp, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { findDropIndex, type IndexRange, type Move } from '../../core/reorder';
 import { useApplication } from '../../hooks/use-application';
 
 /** The list scrolls while the dragged row is this near an edge, faster the nearer it is. */
 const SCROLL_ZONE_HEIGHT = 56;
-const MAX_SCROLL_STEP = 16;
+const MAX_SCROLL_SPEED_PER_MS = 1;
+/** A stalled frame counts as this long, so that the list does not leap. */
+const MAX_FRAME_DURATION_MS = 100;
 
 /** Positions are relative to the top of the list's viewport. */
 export interface Drag extends Move {
@@ -16,8 +19,13 @@ export interface Drag extends Move {
   maxTop: number;
 }
 
+/** Rows subscribe one by one, so that passing a row renders only that row again. */
+export type DragStore = StoreApi<{ drag: Drag | null }>;
+
 interface DragReorder {
-  drag: Drag | null;
+  dragStore: DragStore;
+  /** Null while nothing is dragged. */
+  draggedIndex: number | null;
   translationY: SharedValue<number>;
   startDrag(index: number): void;
   endDrag(isCanceled: boolean): void;
@@ -28,12 +36,12 @@ export function getDragTop({ startTop, maxTop }: Drag, translationY: number): nu
   return clamp(startTop + translationY, 0, maxTop);
 }
 
-/** Returns the distance to scroll in one frame. It is 0 unless the drag heads for a near edge. */
-function getScrollStep(drag: Drag, translationY: number): number {
+/** Returns points per millisecond, which are 0 unless the drag heads for a near edge. */
+function getScrollSpeed(drag: Drag, translationY: number): number {
   const top = getDragTop(drag, translationY);
   const edgeDistance = translationY < 0 ? top : drag.maxTop - top;
   const proximity = Math.max(0, 1 - edgeDistance / SCROLL_ZONE_HEIGHT);
-  return Math.sign(translationY) * proximity * MAX_SCROLL_STEP;
+  return Math.sign(translationY) * proximity * MAX_SCROLL_SPEED_PER_MS;
 }
 
 /**
@@ -47,51 +55,47 @@ export function useDragReorder<Item>(
 ): DragReorder {
   const { haptics } = useApplication().services;
   const translationY = useSharedValue(0);
-  const [drag, setDrag] = useState<Drag | null>(null);
-  // A gesture can end before the state of its start has rendered.
-  const latestDrag = useRef(drag);
-  const isDragging = drag !== null;
+  const [dragStore] = useState<DragStore>(() => createStore(() => ({ drag: null })));
+  const draggedIndex = useStore(dragStore, ({ drag }) => drag?.fromIndex ?? null);
 
-  function updateDrag(nextDrag: Drag | null): void {
-    latestDrag.current = nextDrag;
-    setDrag(nextDrag);
-  }
-
-  function findTargetIndex(list: FlashListRef<Item>, currentDrag: Drag): number {
-    const { fromIndex, height } = currentDrag;
-    const top = list.getAbsoluteLastScrollOffset() + getDragTop(currentDrag, translationY.get());
+  function findTargetIndex(list: FlashListRef<Item>, drag: Drag): number {
+    const { fromIndex, height } = drag;
+    const top = list.getAbsoluteLastScrollOffset() + getDragTop(drag, translationY.get());
     return findDropIndex(fromIndex, { top, bottom: top + height }, getRange(fromIndex), (index) => {
       const layout = list.getLayout(index);
       return layout ? layout.y + layout.height / 2 : Infinity;
     });
   }
 
-  const trackFrame = useEffectEvent(() => {
+  const trackFrame = useEffectEvent((durationMs: number) => {
     const list = listRef.current;
-    const currentDrag = latestDrag.current;
-    if (!list || !currentDrag) return;
+    const { drag } = dragStore.getState();
+    if (!list || !drag) return;
 
-    const toIndex = findTargetIndex(list, currentDrag);
-    if (toIndex !== currentDrag.toIndex) updateDrag({ ...currentDrag, toIndex });
+    const toIndex = findTargetIndex(list, drag);
+    if (toIndex !== drag.toIndex) dragStore.setState({ drag: { ...drag, toIndex } });
 
-    const step = getScrollStep(currentDrag, translationY.get());
-    const isAtRangeEnd = step > 0 && toIndex === getRange(currentDrag.fromIndex).lastIndex;
+    const step = getScrollSpeed(drag, translationY.get()) * durationMs;
+    const isAtRangeEnd = step > 0 && toIndex === getRange(drag.fromIndex).lastIndex;
     if (step === 0 || isAtRangeEnd) return;
     const offset = Math.max(0, list.getAbsoluteLastScrollOffset() + step);
     list.scrollToOffset({ offset, animated: false });
   });
 
   useEffect(() => {
-    if (!isDragging) return;
-    let frameId = requestAnimationFrame(function runFrame() {
-      trackFrame();
+    if (draggedIndex === null) return;
+    let previousMs: number | undefined;
+    let frameId = requestAnimationFrame(function runFrame(nowMs) {
+      trackFrame(Math.min(nowMs - (previousMs ?? nowMs), MAX_FRAME_DURATION_MS));
+      previousMs = nowMs;
       frameId = requestAnimationFrame(runFrame);
     });
     return () => cancelAnimationFrame(frameId);
-  }, [isDragging]);
+  }, [draggedIndex]);
 
   return {
-    drag,
+    dragStore,
+    draggedIndex,
     translationY,
 
     startDrag(index) {
@@ -99,21 +103,22 @@ export function useDragReorder<Item>(
       const layout = list?.getLayout(index);
       if (!list || !layout) return;
       haptics.playLightImpact();
-      updateDrag({
+      const drag = {
         fromIndex: index,
         toIndex: index,
         height: layout.height,
         startTop: layout.y - list.getAbsoluteLastScrollOffset(),
         maxTop: list.getWindowSize().height - layout.height,
-      });
+      };
+      dragStore.setState({ drag });
     },
 
     endDrag(isCanceled) {
       const list = listRef.current;
-      const endedDrag = latestDrag.current;
-      updateDrag(null);
-      if (!list || !endedDrag || isCanceled) return;
-      onMove({ fromIndex: endedDrag.fromIndex, toIndex: findTargetIndex(list, endedDrag) });
+      const { drag } = dragStore.getState();
+      dragStore.setState({ drag: null });
+      if (!list || !drag || isCanceled) return;
+      onMove({ fromIndex: drag.fromIndex, toIndex: findTargetIndex(list, drag) });
     },
   };
 }

@@ -3,22 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '../../components/banner';
-import { ConfirmSheet } from '../../components/confirm-sheet';
 import { Row } from '../../components/row';
 import { RowGroup } from '../../components/row-group';
 import { SectionHeading } from '../../components/section-heading';
 import { Text } from '../../components/text';
 import { useStores, useStoreState } from '../../hooks/use-application';
-import { useDataActions } from './use-data-actions';
+import { DeletionSheet } from './deletion-sheet';
+import { useDataAction } from './use-data-action';
 
 /** Export and deletion, with the state of an earlier deletion that has not finished. */
 export function DataSection(): ReactElement {
   const { t } = useTranslation(['privacy', 'common']);
   const { privacy, toast } = useStores();
   const { deviceResult, installHeaders } = useStoreState('privacy', (state) => state);
-  const isSignedIn = useStoreState('account', (state) => state.email !== null);
   const isOnline = useStoreState('device', (state) => state.isOnline);
-  const { dataExport, deletion } = useDataActions();
+  const dataExport = useDataAction(privacy.exportData, t('export.failed'));
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function retryServerDeletion(): Promise<void> {
@@ -66,17 +65,7 @@ export function DataSection(): ReactElement {
       <Text variant="caption" color="secondary" className="px-1 pt-2.5">
         {t('export.hint')}
       </Text>
-      <ConfirmSheet
-        isOpen={isConfirming}
-        title={t('deletion.title')}
-        description={
-          t('deletion.description') + (isSignedIn ? `\n\n${t('deletion.signedIn')}` : '')
-        }
-        confirmLabel={t('deletion.confirm')}
-        isBusy={deletion.isBusy}
-        onConfirm={deletion.run}
-        onClose={() => setIsConfirming(false)}
-      />
+      <DeletionSheet isOpen={isConfirming} onClose={() => setIsConfirming(false)} />
     </>
   );
 }

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { isNoteBlank, type Note, type NoteSummary } from '../../core/note';
 import {
   deleteNote,
@@ -30,6 +32,8 @@ export interface NotesStore extends ReadonlyStore<NotesState> {
 export async function createNotesStore(context: StoreContext): Promise<NotesStore> {
   const { database, trySave } = context;
   let currentQuery = '';
+  const enqueueSearch = pLimit(1);
+  context.addCleanup(() => enqueueSearch.clearQueue());
 
   async function selectState(limit: number): Promise<NotesState> {
     const query = currentQuery;
@@ -41,9 +45,12 @@ export async function createNotesStore(context: StoreContext): Promise<NotesStor
   return {
     ...store,
     loadMore,
-    search(query) {
+    async search(query) {
       currentQuery = query.trim();
-      return refresh();
+      // A search may read every note, so one that typing has superseded does not start.
+      await enqueueSearch(async () => {
+        if (query.trim() === currentQuery) await refresh();
+      });
     },
     read: (id) => selectNote(database, id).catch(() => null),
     save: (note) =>

@@ -81,14 +81,19 @@ export async function selectUserData(database: Database): Promise<Record<string,
   return userData;
 }
 
-/** Empties every table, and leaves none of the deleted text in the file or its write-ahead log. */
+/**
+ * Empties every table, and leaves none of the deleted text in the file or its write-ahead log.
+ * It changes the connection's settings, so close `database` afterwards.
+ */
 export async function eraseDatabase(database: Database): Promise<void> {
+  // VACUUM drops the freed pages. Zeroing them first would need as much free space as they fill.
+  await database.select(rowSchema, 'PRAGMA secure_delete = OFF');
+  await database.run('PRAGMA foreign_keys = OFF');
   await database.runTransaction(async (transaction) => {
     const tables = await transaction.select(
       v.object({ name: v.string() }),
       "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
     );
-    await transaction.run('PRAGMA defer_foreign_keys = ON');
     for (const { name } of tables) await transaction.run(`DELETE FROM "${name}"`);
   });
   await database.run('VACUUM');

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../hooks/use-application';
 
@@ -9,7 +8,7 @@ interface DataAction {
 }
 
 /** Runs `action` once at a time, and shows `failureMessage` if it rejects. */
-function useDataAction(action: () => Promise<void>, failureMessage: string): DataAction {
+export function useDataAction(action: () => Promise<void>, failureMessage: string): DataAction {
   const { toast } = useStores();
   const [isBusy, setIsBusy] = useState(false);
 
@@ -21,13 +20,4 @@ function useDataAction(action: () => Promise<void>, failureMessage: string): Dat
   }
 
   return { isBusy, run };
-}
-
-export function useDataActions(): { dataExport: DataAction; deletion: DataAction } {
-  const { t } = useTranslation('privacy');
-  const { privacy } = useStores();
-  return {
-    dataExport: useDataAction(privacy.exportData, t('export.failed')),
-    deletion: useDataAction(privacy.deleteAllData, t('deletion.failed')),
-  };
 }
