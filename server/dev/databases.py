@@ -36,11 +36,18 @@ def prepare_database(database_url: str) -> None:
 @contextmanager
 def open_temporary_database(server_url: str) -> Iterator[str]:
     """Yield the URL of a new, migrated database on the PostgreSQL server of `server_url`."""
+    with open_empty_database(server_url) as database_url:
+        prepare_database(database_url)
+        yield database_url
+
+
+@contextmanager
+def open_empty_database(server_url: str) -> Iterator[str]:
+    """Yield the URL of a new database without tables, and drop it afterwards."""
     url = make_url(server_url).set(database=f"lowtide_temporary_{uuid4().hex}")
     database_url = url.render_as_string(hide_password=False)
     run_database_command(database_url, "CREATE DATABASE {}")
     try:
-        prepare_database(database_url)
         yield database_url
     finally:
         run_database_command(database_url, "DROP DATABASE {} WITH (FORCE)")

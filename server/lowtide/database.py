@@ -1,8 +1,9 @@
 """The PostgreSQL engine, the model base class and the per-request session."""
 
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, NewType
 
 from fastapi import Depends, Request
 from sqlalchemy import URL, DateTime, MetaData, Text, exc, make_url
@@ -23,6 +24,7 @@ TCP_TIMEOUT_MS = 5000
 DATABASE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
+AutocommitSession = NewType("AutocommitSession", AsyncSession)
 
 
 class Base(DeclarativeBase):
@@ -57,6 +59,16 @@ def create_database_engine(database_url: str, *, pool_size: int = 10) -> AsyncEn
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_autocommit_session(
+    session_factory: SessionFactory,
+) -> AsyncIterator[AutocommitSession]:
+    """Yield a session whose statements commit one by one, without round trips for a transaction."""
+    async with session_factory() as session:
+        await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        yield AutocommitSession(session)
 
 
 async def open_database_session(request: Request) -> AsyncIterator[AsyncSession]:

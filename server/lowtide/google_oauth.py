@@ -6,7 +6,7 @@ from pathlib import Path
 
 import httpx
 import jwt
-from pydantic import BaseModel, SecretStr, ValidationError
+from pydantic import BaseModel, ConfigDict, SecretStr, ValidationError
 
 # Google expects this audience even when the key file names another token_uri.
 ASSERTION_AUDIENCE = "https://oauth2.googleapis.com/token"
@@ -22,6 +22,8 @@ class GoogleOAuthError(Exception):
 
 class ServiceAccount(BaseModel):
     """The fields used from a service account's JSON key file."""
+
+    model_config = ConfigDict(hide_input_in_errors=True)
 
     client_email: str
     private_key: SecretStr
@@ -51,6 +53,7 @@ class GoogleTokenProvider:
         self._renewal_lock = asyncio.Lock()
         self._access_token: str | None = None
         self._renew_at = 0.0
+        self._sign_assertion()  # An unusable private key fails at startup, not at a request.
 
     async def get_access_token(self) -> str:
         """Return a valid token, or raise GoogleOAuthError within REQUEST_TIMEOUT_SEC."""

@@ -2,15 +2,18 @@
 
 import hashlib
 import math
+from collections.abc import Callable
 from datetime import UTC, datetime, timedelta
 
+from fastapi import Request, params
 from sqlalchemy import bindparam, case, delete
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
-from lowtide.database import Base, SessionFactory
+from lowtide.database import AutocommitSession, Base, SessionFactory, open_autocommit_session
+from lowtide.dependencies import ClientAddress
 from lowtide.errors import ApiError
+from lowtide.settings import Settings
 
 
 class RateLimitCounter(Base):
@@ -46,11 +49,11 @@ INCREMENT_COUNTER = (
 
 
 async def enforce_rate_limit(
-    session: AsyncSession, *, scope: str, key: str, limit: int, window: timedelta
+    session: AutocommitSession, *, scope: str, key: str, limit: int, window: timedelta
 ) -> None:
     """Count one request of `key` in `scope`, and raise 429 if it exceeds `limit` in `window`.
 
-    Commits `session`, so that the request counts even if it fails later.
+    `session` autocommits, so the request counts even if it fails later.
     """
     now = datetime.now(UTC)
     connection = await session.connection()
@@ -64,7 +67,6 @@ async def enforce_rate_limit(
         },
     )
     request_count, resets_at = result.one()
-    await session.commit()
     if request_count > limit:
         retry_after_sec = math.ceil((resets_at - now).total_seconds())
         raise ApiError(
@@ -73,6 +75,22 @@ async def enforce_rate_limit(
             f"Too many requests. Retry in {retry_after_sec} s.",
             {"Retry-After": str(retry_after_sec)},
         )
+
+
+def create_client_rate_limit(scope: str, get_limit: Callable[[Settings], int]) -> params.Depends:
+    """Return a route dependency that allows each client `get_limit(settings)` requests a minute."""
+
+    async def limit_client_requests(request: Request, client_address: ClientAddress) -> None:
+        async with open_autocommit_session(request.app.state.session_factory) as session:
+            await enforce_rate_limit(
+                session,
+                scope=scope,
+                key=client_address,
+                limit=get_limit(request.app.state.settings),
+                window=timedelta(minutes=1),
+            )
+
+    return params.Depends(limit_client_requests)
 
 
 async def delete_expired_counters(session_factory: SessionFactory) -> None:

@@ -8,7 +8,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from lowtide.auth.service import delete_expired_credentials
 from lowtide.chat.quota import delete_expired_quotas
 from lowtide.database import SessionFactory
-from lowtide.entitlements.service import refresh_due_purchases
+from lowtide.entitlements.refresh_job import refresh_due_purchases
 from lowtide.gateways import Gateways
 from lowtide.push.delivery import QuoteDeliveryJob
 from lowtide.rate_limits import delete_expired_counters

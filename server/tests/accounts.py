@@ -7,6 +7,8 @@ MONTHLY = "lowtide.premium.monthly"
 LIFETIME = "lowtide.premium.lifetime"
 FREE_ENTITLEMENT = {"premium": False, "plan": "none", "expiresAt": None}
 LIFETIME_ENTITLEMENT = {"premium": True, "plan": "lifetime", "expiresAt": None}
+INVALID_RECEIPT = (400, "invalid_receipt")
+STORE_UNAVAILABLE = (503, "store_unavailable")
 
 
 async def request_code(client, gateways, email=EMAIL):
@@ -38,7 +40,3 @@ async def verify_held_purchases(client):
 
 async def fetch_entitlement(client):
     return (await verify_held_purchases(client)).raise_for_status().json()
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

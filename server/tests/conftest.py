@@ -18,6 +18,7 @@ from dev.settings import DevSettings
 from lowtide.app import create_app
 from lowtide.database import Base, create_database_engine, create_session_factory
 from lowtide.settings import Settings
+from tests.accounts import LIFETIME, submit_receipt
 from tests.media import write_media_directory
 
 
@@ -140,12 +141,7 @@ def client(create_client, install_id):
 async def premium_client(create_client):
     """The client of another install, which has bought Lifetime."""
     client = create_client()
-    receipt = {
-        "platform": "ios",
-        "productId": "lowtide.premium.lifetime",
-        "token": f"dev:lifetime:{uuid4()}",
-    }
-    (await client.post("/entitlement/verify", json={"receipt": receipt})).raise_for_status()
+    (await submit_receipt(client, LIFETIME, f"dev:lifetime:{uuid4()}")).raise_for_status()
     return client
 
 

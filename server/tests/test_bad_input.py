@@ -58,6 +58,11 @@ def client(create_client, settings):
     return client
 
 
+@pytest.fixture(autouse=True)
+def remove_chat_delay(monkeypatch):
+    monkeypatch.setattr("dev.chat.WORD_DELAY_SEC", 0)
+
+
 def assert_handled(response):
     assert response.status_code < 500
     if response.is_client_error:

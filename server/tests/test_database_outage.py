@@ -7,7 +7,8 @@ import pytest
 from sqlalchemy import make_url
 
 from dev.databases import open_temporary_database, run_database_command
-from tests.accounts import EMAIL, get_error, verify_held_purchases
+from tests.accounts import EMAIL, verify_held_purchases
+from tests.responses import get_error
 
 
 @pytest.fixture(scope="module")
@@ -37,7 +38,9 @@ def outage(database_url):
         yield
 
 
-@pytest.mark.parametrize("path", ["/health", "/catalog", "/media/audio/rain.ogg"])
+@pytest.mark.parametrize(
+    "path", ["/health", "/catalog", "/media/audio/rain.ogg", "/quote?date=2027-01-10"]
+)
 async def test_server_started_during_an_outage_serves(outage, client, path):
     assert (await client.get(path)).status_code == 200
 
@@ -48,6 +51,10 @@ async def test_server_started_during_an_outage_serves(outage, client, path):
         ("POST", "/auth/code", {"email": EMAIL}),
         ("POST", "/entitlement/verify", {"receipt": None}),
         ("GET", "/media/audio/cave.ogg", None),
+        ("POST", "/chat", {"messages": [{"role": "user", "text": "Hello"}]}),
+        ("GET", "/chat/usage", None),
+        ("GET", "/weather?lat=0&lon=0", None),
+        ("DELETE", "/push/token", None),
     ],
 )
 async def test_endpoint_that_needs_the_database_answers_503(outage, client, method, path, body):

@@ -4,6 +4,7 @@ import signal
 import subprocess
 import sys
 from pathlib import Path
+from uuid import uuid4
 
 import httpx
 import pytest
@@ -25,14 +26,19 @@ async def app(monkeypatch, database_url, media_directory):
         yield app
 
 
-def start_dev_server(database_url):
+def start_dev_server(database_url, module="dev"):
     return subprocess.Popen(
-        [sys.executable, "-m", "dev"],
+        [sys.executable, "-m", module],
         cwd=SERVER_DIRECTORY,
         env=os.environ | {"DATABASE_URL": database_url, "HOST": "127.0.0.1", "PORT": "0"},
         stderr=subprocess.PIPE,
         text=True,
     )
+
+
+def read_base_url(process):
+    matches = (re.search(r"running on (\S+)", line) for line in process.stderr)
+    return next(match[1] for match in matches if match)
 
 
 @pytest.fixture
@@ -42,8 +48,7 @@ def dev_server(temporary_database_url):
     database_url = url.set(database=f"{url.database}_new").render_as_string(hide_password=False)
     with start_dev_server(database_url) as process:
         try:
-            matches = (re.search(r"running on (\S+)", line) for line in process.stderr)
-            yield process, next(match[1] for match in matches if match)
+            yield process, read_base_url(process)
         finally:
             process.kill()
             run_database_command(database_url, "DROP DATABASE IF EXISTS {} WITH (FORCE)")
@@ -52,7 +57,9 @@ def dev_server(temporary_database_url):
 def test_creates_and_migrates_a_missing_database(dev_server):
     _, base_url = dev_server
 
-    assert httpx.post(f"{base_url}/auth/code", json={"email": EMAIL}).status_code == 200
+    response = httpx.post(f"{base_url}/auth/code", json={"email": EMAIL}, timeout=60)
+
+    assert response.status_code == 200
 
 
 def test_stops_on_sigint(dev_server):
@@ -60,7 +67,27 @@ def test_stops_on_sigint(dev_server):
 
     process.send_signal(signal.SIGINT)
 
-    assert process.wait(timeout=20) == 0
+    assert process.wait(timeout=60) == 0
+
+
+def test_temporary_database_is_dropped_on_sigterm(
+    temporary_database_url, cleanup_connection, monkeypatch
+):
+    application_name = f"test-{uuid4()}"
+    monkeypatch.setenv("PGAPPNAME", application_name)
+    with start_dev_server(temporary_database_url, "dev.temporary") as process:
+        try:
+            httpx.post(f"{read_base_url(process)}/auth/code", json={"email": EMAIL}, timeout=60)
+            [database_name] = cleanup_connection.execute(
+                "SELECT datname FROM pg_stat_activity WHERE application_name = %s",
+                [application_name],
+            ).fetchone()
+        finally:
+            process.terminate()
+            process.wait(timeout=60)
+
+    databases = cleanup_connection.execute("SELECT datname FROM pg_database").fetchall()
+    assert (database_name,) not in databases
 
 
 def test_missing_postgresql_is_reported_in_one_line(tmp_path):

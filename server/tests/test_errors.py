@@ -4,7 +4,8 @@ import httpx
 import pytest
 
 from lowtide.body_limit import MAX_BODY_BYTES
-from tests.accounts import EMAIL, get_error, verify_held_purchases
+from tests.accounts import EMAIL, verify_held_purchases
+from tests.responses import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

@@ -1,10 +1,13 @@
 import asyncio
+import json
 from datetime import timedelta
 
 import httpx
+import jwt
 import pytest
 import time_machine
 from fastapi import FastAPI
+from pydantic import SecretStr, ValidationError
 
 from lowtide.clock import get_system_time
 from lowtide.google_oauth import GoogleOAuthError, GoogleTokenProvider, load_service_account
@@ -57,3 +60,25 @@ async def test_raises_when_the_grant_is_refused(provider, oauth):
 
     with pytest.raises(GoogleOAuthError, match="400"):
         await provider.get_access_token()
+
+
+async def test_unusable_private_key_fails_at_construction(oauth, tmp_path):
+    key_path = oauth.write_service_account(tmp_path / "key.json", "http://127.0.0.1")
+    service_account = load_service_account(key_path)
+    service_account.private_key = SecretStr("truncated")
+
+    async with httpx.AsyncClient() as http_client:
+        with pytest.raises(jwt.InvalidKeyError):
+            GoogleTokenProvider(
+                http_client=http_client, service_account=service_account, scope=SCOPE
+            )
+
+
+def test_error_of_an_incomplete_key_file_omits_the_private_key(tmp_path):
+    key_path = tmp_path / "key.json"
+    key_path.write_text(json.dumps({"private_key": "confidential"}))
+
+    with pytest.raises(ValidationError) as error_info:
+        load_service_account(key_path)
+
+    assert "confidential" not in str(error_info.value)

@@ -9,7 +9,8 @@ from dev.settings import DevSettings
 from lowtide.main import create_production_app
 from lowtide.openapi import render_openapi_document
 from lowtide.settings import Settings
-from tests.accounts import LIFETIME, get_error, submit_receipt
+from tests.accounts import LIFETIME, submit_receipt
+from tests.responses import get_error
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 
@@ -71,6 +72,13 @@ def test_refuses_incomplete_settings(get_startup_error, monkeypatch, name, expec
     monkeypatch.setenv(name, "value")
 
     assert expected_text in get_startup_error()
+
+
+@pytest.mark.parametrize("name", ["APP_STORE_BASE_URL", "GOOGLE_PLAY_BASE_URL"])
+def test_refuses_a_store_address_without_a_scheme(get_startup_error, monkeypatch, name):
+    monkeypatch.setenv(name, "store.example.com")
+
+    assert name.lower() in get_startup_error()
 
 
 def test_settings_error_does_not_print_secrets(get_startup_error, monkeypatch):

@@ -2,8 +2,9 @@ import asyncio
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
+from lowtide.database import create_database_engine, create_session_factory, open_autocommit_session
 from lowtide.errors import ApiError
 from lowtide.rate_limits import RateLimitCounter, delete_expired_counters, enforce_rate_limit
 from tests.accounts import verify_held_purchases
@@ -12,7 +13,7 @@ WINDOW = timedelta(minutes=1)
 
 
 async def is_allowed(session_factory, *, scope="scope", key="key", limit=1):
-    async with session_factory() as session:
+    async with open_autocommit_session(session_factory) as session:
         try:
             await enforce_rate_limit(session, scope=scope, key=key, limit=limit, window=WINDOW)
         except ApiError:
@@ -72,3 +73,17 @@ async def test_client_is_an_ipv4_address_or_an_ipv6_network(
     response = await verify_held_purchases(create_client(client_address=second_address))
 
     assert response.status_code == expected_status
+
+
+async def test_connection_is_transactional_again_after_autocommit(database_url):
+    engine = create_database_engine(database_url, pool_size=1)
+    session_factory = create_session_factory(engine)
+    await is_allowed(session_factory)
+
+    async with session_factory() as session:
+        await session.execute(delete(RateLimitCounter))
+        await session.rollback()
+        scopes = list(await session.scalars(select(RateLimitCounter.scope)))
+    await engine.dispose()
+
+    assert scopes == ["scope"]

@@ -11,11 +11,11 @@ from lowtide.auth import service
 from lowtide.auth.schemas import CodeRequest, CodeResponse, SignInRequest, SignInResponse
 from lowtide.auth.settings import AuthSettings
 from lowtide.auth.tokens import decode_session_token, encode_session_token
-from lowtide.database import DatabaseSession
+from lowtide.database import DatabaseSession, open_autocommit_session
 from lowtide.dependencies import ClientAddress, InstallId
 from lowtide.entitlements.access import get_entitlement
 from lowtide.entitlements.service import assign_purchases_to_account
-from lowtide.rate_limits import enforce_rate_limit
+from lowtide.rate_limits import create_client_rate_limit, enforce_rate_limit
 
 
 async def get_auth_settings(request: Request) -> AuthSettings:
@@ -42,19 +42,11 @@ async def get_auth_session_id(
 AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
 
 
-async def limit_auth_requests(
-    session: DatabaseSession, client_address: ClientAddress, settings: CurrentSettings
-) -> None:
-    await enforce_rate_limit(
-        session,
-        scope="auth",
-        key=client_address,
-        limit=settings.auth_requests_per_client_per_minute,
-        window=timedelta(minutes=1),
-    )
+RATE_LIMIT = create_client_rate_limit(
+    "auth", lambda settings: settings.auth_requests_per_client_per_minute
+)
 
-
-router = APIRouter(dependencies=[Depends(limit_auth_requests)])
+router = APIRouter(dependencies=[RATE_LIMIT])
 
 
 @router.post("/auth/code")
@@ -68,12 +60,16 @@ async def request_code(
     """Mails a sign-in code. The response is the same whether or not the address has an account."""
     hour = timedelta(hours=1)
     # The resend interval comes first, so that repeated taps do not use up the hourly limits.
-    for scope, key, limit, window in (
+    limits = (
         ("code_resend", body.email, 1, timedelta(seconds=settings.auth_resend_interval_sec)),
         ("code_client", client_address, settings.auth_codes_per_client_per_hour, hour),
         ("code_address", body.email, settings.auth_codes_per_address_per_hour, hour),
-    ):
-        await enforce_rate_limit(session, scope=scope, key=key, limit=limit, window=window)
+    )
+    async with open_autocommit_session(request.app.state.session_factory) as limit_session:
+        for scope, key, limit, window in limits:
+            await enforce_rate_limit(
+                limit_session, scope=scope, key=key, limit=limit, window=window
+            )
     mailer = request.app.state.gateways.mailer
     await service.send_sign_in_code(session, mailer=mailer, email=body.email)
     return CodeResponse(resend_after_sec=settings.auth_resend_interval_sec)

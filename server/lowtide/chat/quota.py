@@ -9,7 +9,7 @@ from datetime import UTC, datetime, time, timedelta
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,12 +25,20 @@ REPLIES_PER_MESSAGE = 3
 # The length of the day on which daylight saving starts.
 MIN_RESET_INTERVAL = timedelta(hours=23)
 
-# The update changes nothing: it locks and returns an existing row in the same statement.
-_INSERT_OR_LOCK_QUOTA = (
-    insert(ChatQuota)
-    .on_conflict_do_update(index_elements=["install_id"], set_={"resets_at": ChatQuota.resets_at})
-    .returning(ChatQuota)
+_SELECT_QUOTA = select(ChatQuota.resets_at, ChatQuota.reply_counts).where(
+    ChatQuota.install_id == bindparam("install_id")
 )
+_INSERT_QUOTA = insert(ChatQuota)
+# Returns no row if another request has written the quota since it was read.
+_COMPARE_AND_SWAP_QUOTA = _INSERT_QUOTA.on_conflict_do_update(
+    index_elements=[ChatQuota.install_id],
+    set_={
+        "resets_at": _INSERT_QUOTA.excluded.resets_at,
+        "reply_counts": _INSERT_QUOTA.excluded.reply_counts,
+    },
+    where=(ChatQuota.resets_at == bindparam("expected_resets_at"))
+    & (ChatQuota.reply_counts == bindparam("expected_reply_counts")),
+).returning(ChatQuota.install_id)
 
 
 @dataclass(frozen=True)
@@ -53,27 +61,38 @@ async def get_remaining_messages(session: AsyncSession, *, install_id: UUID, now
 async def reserve_reply(
     session: AsyncSession, *, install_id: UUID, chat_request: ChatRequest, now: datetime
 ) -> Reservation:
-    """Count one reply, or raise chat_limit_reached. The row stays locked until the commit."""
-    next_midnight = _get_next_midnight(now, get_time_zone_or_utc(chat_request.time_zone))
-    result = await session.scalars(
-        _INSERT_OR_LOCK_QUOTA,
-        {"install_id": install_id, "resets_at": next_midnight, "reply_counts": {}},
-    )
-    quota = result.one()
-    if now >= quota.resets_at:
-        # The lower bound keeps a client from gaining resets by naming other time zones.
-        quota.resets_at = max(next_midnight, quota.resets_at.astimezone(UTC) + MIN_RESET_INTERVAL)
-        quota.reply_counts = {}
-
+    """Count one reply, or raise chat_limit_reached. It needs no transaction."""
     message_key = _compute_message_key(chat_request)
-    reply_counts = Counter(quota.reply_counts) + Counter([message_key])
-    remaining_messages = _count_remaining_messages(reply_counts)
-    if remaining_messages < 0:
-        raise ApiError(
-            429, "chat_limit_reached", f"The limit of {DAILY_LIMIT} messages per day is reached."
-        )
-    quota.reply_counts = reply_counts
-    return Reservation(install_id, message_key, quota.resets_at, remaining_messages)
+    next_midnight = _get_next_midnight(now, get_time_zone_or_utc(chat_request.time_zone))
+    connection = await session.connection()
+    while True:
+        stored = (await connection.execute(_SELECT_QUOTA, {"install_id": install_id})).first()
+        reply_counts = Counter([message_key])
+        if stored is None:
+            resets_at = next_midnight
+        elif now >= stored.resets_at:
+            # The lower bound keeps a client from gaining resets by naming other time zones.
+            resets_at = max(next_midnight, stored.resets_at.astimezone(UTC) + MIN_RESET_INTERVAL)
+        else:
+            resets_at = stored.resets_at
+            reply_counts.update(stored.reply_counts)
+
+        remaining_messages = _count_remaining_messages(reply_counts)
+        if remaining_messages < 0:
+            raise ApiError(
+                429,
+                "chat_limit_reached",
+                f"The limit of {DAILY_LIMIT} messages per day is reached.",
+            )
+        parameters = {
+            "install_id": install_id,
+            "resets_at": resets_at,
+            "reply_counts": reply_counts,
+            "expected_resets_at": stored.resets_at if stored else None,
+            "expected_reply_counts": stored.reply_counts if stored else None,
+        }
+        if await connection.scalar(_COMPARE_AND_SWAP_QUOTA, parameters):
+            return Reservation(install_id, message_key, resets_at, remaining_messages)
 
 
 async def release_reply(session: AsyncSession, reservation: Reservation) -> None:

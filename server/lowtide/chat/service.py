@@ -24,7 +24,7 @@ from lowtide.chat.schemas import (
 )
 from lowtide.chat.self_harm import mentions_self_harm
 from lowtide.chat.settings import ChatSettings
-from lowtide.database import DATABASE_ERRORS, SessionFactory
+from lowtide.database import DATABASE_ERRORS, SessionFactory, open_autocommit_session
 from lowtide.entitlements.access import has_premium
 from lowtide.errors import ApiError, ErrorBody
 from lowtide.rate_limits import enforce_rate_limit
@@ -48,7 +48,7 @@ class ChatService:
 
     async def get_remaining_messages(self) -> int | None:
         """Return the number of messages left today, or None for premium."""
-        async with self.session_factory() as session:
+        async with open_autocommit_session(self.session_factory) as session:
             await enforce_rate_limit(
                 session,
                 scope="chat_usage",
@@ -75,10 +75,7 @@ class ChatService:
 
     async def _enforce_limits(self, chat_request: ChatRequest) -> quota.Reservation | None:
         """Return the reserved reply of a free install, or None for premium."""
-        async with self.session_factory() as session:
-            # Autocommit saves two round trips, during which the rate limit's row would block other
-            # requests from this address.
-            await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        async with open_autocommit_session(self.session_factory) as session:
             if await has_premium(session, install_id=self.install_id):
                 await enforce_rate_limit(
                     session,
@@ -95,7 +92,6 @@ class ChatService:
                 limit=self.settings.chat_free_requests_per_client_per_hour,
                 window=timedelta(hours=1),
             )
-        async with self.session_factory.begin() as session:
             return await quota.reserve_reply(
                 session,
                 install_id=self.install_id,

@@ -19,6 +19,7 @@ from lowtide.entitlements.store import (
     PurchaseState,
     StorePurchase,
     StoreUnavailableError,
+    UntrustedReceiptError,
 )
 from lowtide.entitlements.store_http import StoreModel, parse_store_response, send_store_request
 
@@ -119,7 +120,7 @@ class AppStore:
         try:
             receipt = self._decode_payload(Transaction, token)
         except SignatureError as error:
-            raise InvalidReceiptError(str(error)) from error
+            raise UntrustedReceiptError(str(error)) from error
         except ValidationError:
             raise InvalidReceiptError("the token is not a transaction") from None
         if receipt.bundle_id != APPLICATION_ID:
@@ -166,7 +167,7 @@ class AppStore:
     async def _fetch_resource(
         self, model: type[Model], resource: str, receipt: Transaction
     ) -> Model:
-        base_url = self._base_urls[receipt.environment].rstrip("/")
+        base_url = str(self._base_urls[receipt.environment]).rstrip("/")
         url = f"{base_url}/inApps/v1/{resource}/{receipt.transaction_id}"
         response = await send_store_request(self._http_client, "GET", url, self._create_api_token())
         if (

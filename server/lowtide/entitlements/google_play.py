@@ -95,7 +95,7 @@ class GooglePlay:
         self._token_provider = token_provider
         self._accept_test_purchases = settings.accept_test_purchases
         self._purchases_url = (
-            f"{settings.google_play_base_url.rstrip('/')}"
+            f"{str(settings.google_play_base_url).rstrip('/')}"
             f"/androidpublisher/v3/applications/{APPLICATION_ID}/purchases"
         )
 

@@ -1,20 +1,21 @@
 """`POST /entitlement/verify`."""
 
-from datetime import timedelta
-
 from fastapi import APIRouter, Request
 
 from lowtide.auth.service import extend_auth_session
 from lowtide.database import DatabaseSession
-from lowtide.dependencies import ClientAddress, InstallId
+from lowtide.dependencies import InstallId
 from lowtide.entitlements.schemas import Entitlement, EntitlementRequest
 from lowtide.entitlements.service import verify_held_purchases, verify_receipt
-from lowtide.entitlements.settings import EntitlementSettings
 from lowtide.entitlements.store import InvalidReceiptError, Stores, StoreUnavailableError
 from lowtide.errors import ApiError
-from lowtide.rate_limits import enforce_rate_limit
+from lowtide.rate_limits import create_client_rate_limit
 
-router = APIRouter()
+RATE_LIMIT = create_client_rate_limit(
+    "entitlement", lambda settings: settings.entitlement_requests_per_client_per_minute
+)
+
+router = APIRouter(dependencies=[RATE_LIMIT])
 
 
 @router.post("/entitlement/verify")
@@ -22,19 +23,10 @@ async def verify_entitlement(
     body: EntitlementRequest,
     request: Request,
     install_id: InstallId,
-    client_address: ClientAddress,
     session: DatabaseSession,
 ) -> Entitlement:
     """Returns the best entitlement of the install and of the account that it is signed in to."""
-    settings: EntitlementSettings = request.app.state.settings
     stores: Stores = request.app.state.gateways.stores
-    await enforce_rate_limit(
-        session,
-        scope="entitlement",
-        key=client_address,
-        limit=settings.entitlement_requests_per_client_per_minute,
-        window=timedelta(minutes=1),
-    )
     try:
         if body.receipt:
             return await verify_receipt(

@@ -15,7 +15,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lowtide.auth.models import AuthSession
-from lowtide.database import SessionFactory
 from lowtide.entitlements.access import get_entitlement, list_held_purchases
 from lowtide.entitlements.models import InstallPurchase, Purchase
 from lowtide.entitlements.schemas import Entitlement, Receipt, StorePlatform
@@ -26,6 +25,7 @@ from lowtide.entitlements.store import (
     StorePurchase,
     Stores,
     StoreUnavailableError,
+    UntrustedReceiptError,
 )
 
 logger = logging.getLogger(__name__)
@@ -33,7 +33,6 @@ logger = logging.getLogger(__name__)
 STORE_TIMEOUT_SEC = 8
 CHECK_INTERVAL = timedelta(days=1)
 RETRY_INTERVAL = timedelta(minutes=15)
-REFRESH_BATCH_SIZE = 20
 
 
 async def verify_receipt(
@@ -63,7 +62,7 @@ async def verify_held_purchases(
     paid period: only then is the stored entitlement known to be no worse than the true one.
     """
     purchases = await list_held_purchases(session, install_id=install_id)
-    is_confirmed = await refresh_purchases(session, stores, purchases)
+    is_confirmed = await refresh_purchases(session, stores, purchases) == len(purchases)
     entitlement = await get_entitlement(session, install_id=install_id)
     is_paid = entitlement.premium and (
         entitlement.expires_at is None or entitlement.expires_at > datetime.now(UTC)
@@ -89,37 +88,11 @@ async def assign_purchases_to_account(session: AsyncSession, *, install_id: UUID
     )
 
 
-async def refresh_due_purchases(session_factory: SessionFactory, stores: Stores) -> None:
-    """Pick up renewals, expiries and refunds, and retry failed acknowledgements."""
-    async with session_factory() as session:
-        while purchases := await claim_due_purchases(session):
-            if not await refresh_purchases(session, stores, purchases):
-                return
-
-
-async def claim_due_purchases(session: AsyncSession) -> list[Purchase]:
-    """Return a batch of due purchases, hidden from other workers for RETRY_INTERVAL."""
-    now = datetime.now(UTC)
-    purchases = list(
-        await session.scalars(
-            select(Purchase)
-            .where(Purchase.next_check_at <= now)
-            .order_by(Purchase.next_check_at)
-            .limit(REFRESH_BATCH_SIZE)
-            .with_for_update(skip_locked=True)
-        )
-    )
-    for purchase in purchases:
-        purchase.next_check_at = now + RETRY_INTERVAL
-    await session.commit()
-    return purchases
-
-
 async def refresh_purchases(
     session: AsyncSession, stores: Stores, purchases: Sequence[Purchase]
-) -> bool:
-    """Record the stores' current answers, and return whether every purchase got one."""
-    await session.commit()
+) -> int:
+    """Record the stores' current answers, and return the number of purchases that got one."""
+    await session.commit()  # Returns the connection to the pool.
     answers = await asyncio.gather(*(refetch_purchase(stores, purchase) for purchase in purchases))
     unacknowledged_receipts = []
     for purchase, answer in zip(purchases, answers, strict=True):
@@ -133,13 +106,17 @@ async def refresh_purchases(
     await asyncio.gather(
         *(acknowledge_purchase(stores, receipt) for receipt in unacknowledged_receipts)
     )
-    return None not in answers
+    return sum(answer is not None for answer in answers)
 
 
 async def refetch_purchase(stores: Stores, purchase: Purchase) -> StorePurchase | None:
     """Return the current state of a stored purchase, or None if its store is unavailable."""
     try:
         return await fetch_store_purchase(stores, build_receipt(purchase))
+    except UntrustedReceiptError:
+        # The signature was valid when the receipt was stored, so the setting is at fault.
+        logger.error("A stored receipt does not match APP_STORE_ROOT_CERTIFICATE_FILE.")
+        return None
     except InvalidReceiptError:
         return StorePurchase(purchase.store_key, PurchaseState.ENDED, purchase.expires_at)
     except StoreUnavailableError:
@@ -216,8 +193,10 @@ def get_next_check_time(purchase: StorePurchase) -> datetime | None:
         return None
     if purchase.needs_acknowledgement:
         return now + RETRY_INTERVAL
-    if purchase.state is PurchaseState.ACTIVE and purchase.expires_at:
-        # A store can report a subscription as active for a while after its expiry.
-        due_at = purchase.expires_at if purchase.expires_at > now else now + RETRY_INTERVAL
-        return min(due_at, now + CHECK_INTERVAL)
-    return now + CHECK_INTERVAL
+    if purchase.expires_at is None:
+        return now + CHECK_INTERVAL
+    if purchase.expires_at > now:
+        return min(purchase.expires_at, now + CHECK_INTERVAL)
+    # A store can confirm a renewal hours after the previous period has ended.
+    is_renewal_likely = now - purchase.expires_at < CHECK_INTERVAL
+    return now + (RETRY_INTERVAL if is_renewal_likely else CHECK_INTERVAL)

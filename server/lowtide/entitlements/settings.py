@@ -2,7 +2,7 @@
 
 from typing import Self
 
-from pydantic import FilePath, PositiveInt, model_validator
+from pydantic import AnyHttpUrl, FilePath, PositiveInt, model_validator
 from pydantic_settings import BaseSettings
 
 # The iOS bundle id and the Android package name.
@@ -10,14 +10,14 @@ APPLICATION_ID = "app.lowtide"
 
 
 class EntitlementSettings(BaseSettings):
-    app_store_base_url: str = "https://api.storekit.apple.com"
-    app_store_sandbox_base_url: str = "https://api.storekit-sandbox.apple.com"
+    app_store_base_url: AnyHttpUrl = AnyHttpUrl("https://api.storekit.apple.com")
+    app_store_sandbox_base_url: AnyHttpUrl = AnyHttpUrl("https://api.storekit-sandbox.apple.com")
     app_store_issuer_id: str | None = None
     app_store_key_id: str | None = None
     app_store_private_key_file: FilePath | None = None
     app_store_root_certificate_file: FilePath | None = None
 
-    google_play_base_url: str = "https://androidpublisher.googleapis.com"
+    google_play_base_url: AnyHttpUrl = AnyHttpUrl("https://androidpublisher.googleapis.com")
     google_play_service_account_file: FilePath | None = None
 
     accept_test_purchases: bool = False

@@ -39,12 +39,16 @@ class InvalidReceiptError(Exception):
     """The receipt is definitely not a purchase of this app. The text holds no token."""
 
 
+class UntrustedReceiptError(InvalidReceiptError):
+    """The receipt's signature does not lead to the configured root certificate."""
+
+
 class StoreUnavailableError(Exception):
     """The store gave no usable answer, so the purchase's state is unknown."""
 
 
 class Store(Protocol):
-    """`product_id` is a key of PLAN_BY_PRODUCT_ID. Methods raise the two errors above."""
+    """`product_id` is a key of PLAN_BY_PRODUCT_ID. Methods raise the errors above."""
 
     async def fetch_purchase(self, *, product_id: str, token: str) -> StorePurchase: ...
 

@@ -72,7 +72,9 @@ class QuoteDeliveryJob:
                 .with_for_update(skip_locked=True)
             )
             devices = due_devices.all()
-            results = await asyncio.gather(*(self._deliver_quote(item, now) for item in devices))
+            results = await asyncio.gather(
+                *(self._deliver_quote(device, now) for device in devices)
+            )
             for device, result in zip(devices, results, strict=True):
                 if result and _is_token_invalid(device, result, now):
                     await session.delete(device)

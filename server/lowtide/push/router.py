@@ -1,30 +1,17 @@
-from datetime import timedelta
-
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter, Request
 
 from lowtide.clock import Clock
 from lowtide.database import DatabaseSession
-from lowtide.dependencies import ClientAddress, InstallId
+from lowtide.dependencies import InstallId
 from lowtide.push import service
 from lowtide.push.schemas import PushRegistration
-from lowtide.push.settings import PushSettings
-from lowtide.rate_limits import enforce_rate_limit
+from lowtide.rate_limits import create_client_rate_limit
 
+RATE_LIMIT = create_client_rate_limit(
+    "push", lambda settings: settings.push_requests_per_client_per_minute
+)
 
-async def _limit_request_rate(
-    request: Request, session: DatabaseSession, client_address: ClientAddress
-) -> None:
-    settings: PushSettings = request.app.state.settings
-    await enforce_rate_limit(
-        session,
-        scope="push",
-        key=client_address,
-        limit=settings.push_requests_per_client_per_minute,
-        window=timedelta(minutes=1),
-    )
-
-
-router = APIRouter(tags=["push"], dependencies=[Depends(_limit_request_rate)])
+router = APIRouter(tags=["push"], dependencies=[RATE_LIMIT])
 
 
 @router.put("/push/token", status_code=204)

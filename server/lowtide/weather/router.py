@@ -1,15 +1,11 @@
-from datetime import timedelta
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Request, Response
 
-from lowtide.database import DatabaseSession
-from lowtide.dependencies import ClientAddress
 from lowtide.errors import ApiError
-from lowtide.rate_limits import enforce_rate_limit
+from lowtide.rate_limits import create_client_rate_limit
 from lowtide.weather import service
 from lowtide.weather.schemas import CityList, CurrentWeather
-from lowtide.weather.settings import WeatherSettings
 from lowtide.weather.source import WeatherSource
 
 
@@ -20,29 +16,17 @@ async def _get_weather_source(request: Request) -> WeatherSource:
     return source
 
 
-async def _limit_request_rate(
-    request: Request, session: DatabaseSession, client_address: ClientAddress
-) -> None:
-    settings: WeatherSettings = request.app.state.settings
-    await enforce_rate_limit(
-        session,
-        scope="weather",
-        key=client_address,
-        limit=settings.weather_requests_per_client_per_minute,
-        window=timedelta(minutes=1),
-    )
-
-
 async def _forbid_caching(response: Response) -> None:
     """Keep the URL, which holds a location, out of the phone's HTTP cache."""
     response.headers["Cache-Control"] = "no-store"
 
 
 Source = Annotated[WeatherSource, Depends(_get_weather_source)]
-
-router = APIRouter(
-    tags=["weather"], dependencies=[Depends(_limit_request_rate), Depends(_forbid_caching)]
+RATE_LIMIT = create_client_rate_limit(
+    "weather", lambda settings: settings.weather_requests_per_client_per_minute
 )
+
+router = APIRouter(tags=["weather"], dependencies=[RATE_LIMIT, Depends(_forbid_caching)])
 
 
 @router.get("/weather")

@@ -12,10 +12,10 @@ from tests.accounts import (
     LIFETIME_ENTITLEMENT,
     build_bearer_header,
     fetch_entitlement,
-    get_error,
     sign_in,
     submit_receipt,
 )
+from tests.responses import get_error
 
 OTHER_EMAIL = "other@example.com"
 

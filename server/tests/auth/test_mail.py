@@ -4,8 +4,9 @@ import pytest
 from pydantic import NameEmail, SecretStr
 
 from lowtide.auth.mail import create_mailer
-from tests.accounts import EMAIL, get_error, submit_code
+from tests.accounts import EMAIL, submit_code
 from tests.mocks.smtp import HOST, SmtpMock
+from tests.responses import get_error
 
 
 @pytest.fixture

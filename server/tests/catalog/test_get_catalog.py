@@ -4,8 +4,8 @@ import logging
 import pytest
 
 from lowtide.catalog import service
-from tests.accounts import get_error
 from tests.media import edit_manifest, write_audio
+from tests.responses import get_error
 
 
 @pytest.fixture

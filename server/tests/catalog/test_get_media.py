@@ -3,8 +3,9 @@ import random
 
 import pytest
 
-from tests.accounts import build_bearer_header, get_error, sign_in
+from tests.accounts import build_bearer_header, sign_in
 from tests.media import edit_manifest, write_audio
+from tests.responses import get_error
 
 PREMIUM_PATHS = ["/media/audio/cave.ogg", "/media/video/grotto.mp4"]
 

@@ -27,7 +27,3 @@ def parse_events(response):
 
 def get_reply_text(response):
     return "".join(data["text"] for name, data in parse_events(response) if name == "delta")
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -11,13 +11,13 @@ from lowtide.chat.models import ChatQuota
 from lowtide.chat.schemas import ChatRequest
 from tests.chat.helpers import (
     build_body,
-    get_error,
     get_remaining_messages,
     parse_events,
     send_message,
     send_messages,
 )
 from tests.mocks.chat_completions import ERROR, encode_delta
+from tests.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("upstream")
 
@@ -27,7 +27,7 @@ NOON = datetime.fromisoformat("2027-01-10T12:00Z")
 
 @pytest.fixture(autouse=True)
 def clock():
-    with time_machine.travel(NOON) as traveller:
+    with time_machine.travel(NOON, tick=False) as traveller:
         yield traveller
 
 

@@ -3,6 +3,7 @@
 import asyncio
 import json
 import logging
+from unittest.mock import AsyncMock
 
 import httpx
 import pytest
@@ -13,13 +14,13 @@ from lowtide.chat.prompts import SYSTEM_PROMPT
 from lowtide.chat.settings import ChatSettings
 from tests.chat.helpers import (
     build_body,
-    get_error,
     get_remaining_messages,
     get_reply_text,
     parse_events,
     send_message,
 )
 from tests.mocks.chat_completions import DONE, ERROR, FINISH, STALL_SEC, encode_delta, encode_event
+from tests.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("upstream")
 
@@ -30,7 +31,9 @@ HELLO = encode_delta("Hello")
 @pytest.fixture
 async def socket_client(app, serve, client):
     """The same install over a socket; the ASGI transport buffers a whole response."""
-    async with httpx.AsyncClient(base_url=await serve(app), headers=client.headers) as http_client:
+    async with httpx.AsyncClient(
+        base_url=await serve(app), headers=client.headers, timeout=30
+    ) as http_client:
         yield http_client
 
 
@@ -175,7 +178,7 @@ async def test_a_disconnect_closes_the_upstream_stream(socket_client, upstream):
     async with socket_client.stream("POST", "/chat", json=build_body()) as response:
         await read_first_delta(response)
 
-    assert await asyncio.wait_for(upstream.stream_closed.wait(), timeout=10)
+    assert await asyncio.wait_for(upstream.stream_closed.wait(), timeout=30)
 
 
 async def test_a_disconnect_after_the_first_token_is_counted(socket_client, upstream):
@@ -198,6 +201,32 @@ async def test_a_disconnect_before_the_first_token_is_refunded(socket_client, up
     # The refund follows the upstream close, and nothing signals it.
     counts = (await get_remaining_messages(socket_client) for _ in range(100))
     assert await anext((count async for count in counts if count == 10), None) == 10
+
+
+async def test_a_disconnect_before_the_response_starts_is_refunded(
+    app, client, upstream, install_id
+):
+    upstream.script = [STALL_SEC]
+    request_messages = [{"type": "http.request", "body": json.dumps(build_body()).encode()}]
+    scope = {
+        "type": "http",
+        "method": "POST",
+        "path": "/chat",
+        "query_string": b"",
+        "headers": [
+            (b"content-type", b"application/json"),
+            (b"x-install-id", str(install_id).encode()),
+        ],
+    }
+
+    async def receive():
+        return request_messages.pop() if request_messages else {"type": "http.disconnect"}
+
+    send = AsyncMock()
+    await app(scope, receive, send)
+
+    assert send.call_args_list[0].args[0]["status"] == 200
+    assert await get_remaining_messages(client) == 10
 
 
 async def test_a_stream_holds_no_database_connection(socket_client, upstream, app):

@@ -5,34 +5,23 @@ import pytest
 from fastapi import Response
 from fastapi.responses import JSONResponse
 
-from lowtide.entitlements.gateway import open_stores
 from tests.accounts import (
     FREE_ENTITLEMENT,
+    INVALID_RECEIPT,
     LIFETIME,
     LIFETIME_ENTITLEMENT,
     MONTHLY,
+    STORE_UNAVAILABLE,
     fetch_entitlement,
-    get_error,
     submit_receipt,
 )
 from tests.mocks.app_store import AppStoreMock, SigningChain
-
-INVALID_RECEIPT = (400, "invalid_receipt")
-STORE_UNAVAILABLE = (503, "store_unavailable")
+from tests.responses import get_error
 
 
 @pytest.fixture
-def accept_test_purchases():
-    return False
-
-
-@pytest.fixture
-async def app_store(serve, settings, gateways, tmp_path, accept_test_purchases):
-    mock = AppStoreMock()
-    mock.configure_settings(settings, tmp_path, await serve(mock.app))
-    settings.accept_test_purchases = accept_test_purchases
-    async with open_stores(settings) as gateways.stores:
-        yield mock
+async def app_store(connect_store):
+    return await connect_store(AppStoreMock())
 
 
 def get_epoch_ms(*, days_from_now):
@@ -223,3 +212,11 @@ async def test_unusable_answer_is_unavailable(client, app_store, store_response)
     response = await submit_receipt(client, LIFETIME, app_store.create_purchase(LIFETIME))
 
     assert get_error(response) == STORE_UNAVAILABLE
+
+
+async def test_wrong_root_certificate_keeps_a_stored_purchase(client, app_store, connect_store):
+    await submit_receipt(client, LIFETIME, app_store.create_purchase(LIFETIME))
+
+    await connect_store(AppStoreMock())  # Each mock has its own root certificate.
+
+    assert await fetch_entitlement(client) == LIFETIME_ENTITLEMENT

@@ -4,36 +4,26 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from fastapi import Response
 
-from lowtide.entitlements.gateway import open_stores
-from lowtide.entitlements.service import refresh_due_purchases
+from lowtide.entitlements.refresh_job import refresh_due_purchases
 from tests.accounts import (
     FREE_ENTITLEMENT,
+    INVALID_RECEIPT,
     LIFETIME,
     LIFETIME_ENTITLEMENT,
     MONTHLY,
+    STORE_UNAVAILABLE,
     fetch_entitlement,
-    get_error,
     submit_receipt,
 )
 from tests.mocks.google_play import GooglePlayMock, build_error_response
+from tests.responses import get_error
 
 TOKEN = "abcdefgh.AO-J1Ow_token"
-INVALID_RECEIPT = (400, "invalid_receipt")
-STORE_UNAVAILABLE = (503, "store_unavailable")
 
 
 @pytest.fixture
-def accept_test_purchases():
-    return False
-
-
-@pytest.fixture
-async def google_play(serve, settings, gateways, tmp_path, accept_test_purchases):
-    mock = GooglePlayMock()
-    mock.configure_settings(settings, tmp_path, await serve(mock.app))
-    settings.accept_test_purchases = accept_test_purchases
-    async with open_stores(settings) as gateways.stores:
-        yield mock
+async def google_play(connect_store):
+    return await connect_store(GooglePlayMock())
 
 
 def build_subscription(state="ACTIVE", *, days_left=30, product_id=MONTHLY, **fields):
@@ -234,3 +224,17 @@ async def test_purchase_token_is_not_logged(client, google_play, caplog):
     messages = [record.message for record in caplog.records if record.name != "uvicorn.access"]
     assert any("store is unavailable" in message for message in messages)
     assert not any(TOKEN in message for message in messages)
+
+
+async def test_job_picks_up_a_late_renewal_within_15_minutes(
+    client, google_play, gateways, session_factory, time_machine
+):
+    await subscribe(client, google_play, build_subscription(days_left=1))
+    time_machine.move_to(datetime.now(UTC) + timedelta(days=1, minutes=1))
+    await refresh_due_purchases(session_factory, gateways.stores)
+
+    google_play.subscriptions[TOKEN] = build_subscription()
+    time_machine.shift(timedelta(minutes=15))
+    await refresh_due_purchases(session_factory, gateways.stores)
+
+    assert (await client.get("/media/audio/cave.ogg")).status_code == 200

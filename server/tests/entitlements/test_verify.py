@@ -3,8 +3,8 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from lowtide.entitlements import service
-from lowtide.entitlements.service import refresh_due_purchases
+from lowtide.entitlements import refresh_job, service
+from lowtide.entitlements.refresh_job import refresh_due_purchases
 from lowtide.entitlements.store import (
     InvalidReceiptError,
     PurchaseState,
@@ -13,16 +13,16 @@ from lowtide.entitlements.store import (
 )
 from tests.accounts import (
     FREE_ENTITLEMENT,
+    INVALID_RECEIPT,
     LIFETIME,
     LIFETIME_ENTITLEMENT,
     MONTHLY,
+    STORE_UNAVAILABLE,
     fetch_entitlement,
-    get_error,
     submit_receipt,
     verify_held_purchases,
 )
-
-STORE_UNAVAILABLE = (503, "store_unavailable")
+from tests.responses import get_error
 
 
 class ScriptedStore:
@@ -93,7 +93,7 @@ async def test_lifetime_outranks_monthly(client):
 async def test_unknown_product_is_invalid(client):
     response = await submit_receipt(client, "other.product", "dev:lifetime:1")
 
-    assert get_error(response) == (400, "invalid_receipt")
+    assert get_error(response) == INVALID_RECEIPT
 
 
 async def test_invalid_receipt_keeps_an_earlier_purchase(premium_client):
@@ -182,6 +182,21 @@ async def test_job_skips_a_purchase_that_is_not_due(store, gateways, session_fac
     await refresh_due_purchases(session_factory, gateways.stores)
 
     assert store.request_count == 0
+
+
+async def test_job_continues_past_a_purchase_of_an_unavailable_store(
+    client, store, gateways, session_factory, time_machine, monkeypatch
+):
+    monkeypatch.setattr(refresh_job, "BATCH_SIZE", 2)
+    await submit_receipt(client, LIFETIME, "dev:lifetime:1", "android")
+    await submit_receipt(client, MONTHLY, "second token")
+    del gateways.stores["android"]
+    store.request_count = 0
+    time_machine.move_to(datetime.now(UTC) + timedelta(days=2))
+
+    await refresh_due_purchases(session_factory, gateways.stores)
+
+    assert store.request_count == 2
 
 
 async def test_three_workers_check_a_purchase_once(store, gateways, session_factory, time_machine):

@@ -68,7 +68,9 @@ class AppStoreMock:
         self.scripted_response = None
         self._api_key = ec.generate_private_key(ec.SECP256R1())
         self.app = FastAPI()
-        self.app.add_api_route("/{environment}/inApps/v1/{resource}/{transaction_id}", self._answer)
+        self.app.add_api_route(
+            "/{environment}/inApps/v1/{resource}/{transaction_id}", self._get_resource
+        )
 
     def configure_settings(self, settings, directory, base_url):
         settings.app_store_base_url = f"{base_url}/Production"
@@ -108,7 +110,9 @@ class AppStoreMock:
             and claims["exp"] - claims["iat"] <= 3600
         )
 
-    async def _answer(self, environment: str, resource: str, transaction_id: str, request: Request):
+    async def _get_resource(
+        self, environment: str, resource: str, transaction_id: str, request: Request
+    ):
         if self.scripted_response:
             return self.scripted_response
         if not self._is_authorized(request):

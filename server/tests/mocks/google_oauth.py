@@ -19,7 +19,6 @@ PRIVATE_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 class GoogleOAuthMock:
     def __init__(self, scope):
         self.scope = scope
-        self.expires_in = 3599
         self.issued_token_count = 0
         self._valid_tokens = set()
         self.router = APIRouter()
@@ -59,4 +58,4 @@ class GoogleOAuthMock:
         access_token = secrets.token_urlsafe()
         self._valid_tokens.add(access_token)
         self.issued_token_count += 1
-        return {"access_token": access_token, "expires_in": self.expires_in, "token_type": "Bearer"}
+        return {"access_token": access_token, "expires_in": 3599, "token_type": "Bearer"}

@@ -36,10 +36,12 @@ class SmtpMock:
     async def listen(self, *, implicit_tls=False):
         """Yield the port."""
         tls_context = self._tls_context if implicit_tls else None
-        async with await asyncio.start_server(self._converse, HOST, 0, ssl=tls_context) as server:
+        async with await asyncio.start_server(
+            self._serve_connection, HOST, 0, ssl=tls_context
+        ) as server:
             yield server.sockets[0].getsockname()[1]
 
-    async def _converse(self, reader, writer):
+    async def _serve_connection(self, reader, writer):
         with closing(writer), suppress(OSError):
             if self.sends_greeting:
                 writer.write(b"220 ready\r\n")

@@ -156,7 +156,7 @@ async def test_a_timeout_is_a_temporary_failure(apns, push_settings):
 
 
 async def test_reconnects_after_every_stream_has_timed_out(apns, push_settings):
-    push_settings.push_timeout_sec = 1
+    push_settings.push_timeout_sec = 3  # The last send has the same timeout, and must succeed.
     apns.responses = [None] * 100
     async with open_push_senders(push_settings) as senders:
         await asyncio.gather(*(senders["ios"].send_message(MESSAGE) for _ in range(100)))

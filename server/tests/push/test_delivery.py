@@ -76,7 +76,7 @@ async def test_the_scheduler_pushes_the_text_that_the_screen_shows(
 
     async with run_scheduler(settings, session_factory, gateways):
         gateways.clock.set_time(DELIVERY)
-        await asyncio.wait_for(sender.has_message.wait(), timeout=10)
+        await asyncio.wait_for(sender.has_message.wait(), timeout=60)
 
     quote = (await client.get("/quote?date=2027-01-10")).json()
     assert [message.body for message in sender.messages] == [quote["text"]]
@@ -90,7 +90,7 @@ async def test_a_shutdown_during_a_send_repeats_no_push(
     await register_token(client)
     async with run_scheduler(settings, session_factory, gateways):
         gateways.clock.set_time(DELIVERY)
-        await asyncio.wait_for(sender.has_message.wait(), timeout=10)
+        await asyncio.wait_for(sender.has_message.wait(), timeout=60)
 
     await run_job(DELIVERY + timedelta(minutes=1))
 

@@ -9,6 +9,7 @@ from pydantic import SecretStr
 
 from lowtide.weather.open_meteo import open_weather_source
 from tests.mocks.open_meteo import OpenMeteoMock
+from tests.responses import get_error
 
 FORECAST_PATH = "/weather?lat=48.8566&lon=2.3522"
 SEARCH_PATH = "/weather/cities?q=Lyon"
@@ -20,10 +21,6 @@ async def open_meteo(settings, gateways, serve):
     settings.weather_forecast_url = settings.weather_geocoding_url = await serve(mock.app)
     async with open_weather_source(settings) as gateways.weather_source:
         yield mock
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 async def test_returns_current_conditions_with_wind_in_meters_per_second(client):

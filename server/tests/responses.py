@@ -1,0 +1,5 @@
+"""Reads the API's error body."""
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
