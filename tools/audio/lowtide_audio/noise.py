@@ -30,6 +30,11 @@ def generate_noise(loop: Loop, spectrum: Spectrum, correlation: float = 0.35) ->
     return normalize_rms(apply_response(generate_white_noise(loop, correlation), response))
 
 
+def generate_room_tone(loop: Loop) -> Signal:
+    """Return the background noise of a quiet room."""
+    return generate_noise(loop, {60: 0, 300: -2, 2000: -10, 10_000: -20})
+
+
 def generate_morphing_noise(loop: Loop, low: Spectrum, high: Spectrum, control: Signal) -> Signal:
     """Return mono noise with unit RMS: spectrum `low` where `control` is 0, `high` where it is 1.
 

@@ -3,7 +3,7 @@
 from lowtide_audio.grains import Mode, create_burst
 from lowtide_audio.instruments import strike_modes
 from lowtide_audio.loop import Loop
-from lowtide_audio.noise import generate_noise
+from lowtide_audio.noise import generate_room_tone
 from lowtide_audio.reverb import add_reverb
 from lowtide_audio.signals import Signal, add_event, mix_layers, pan_signal
 
@@ -34,5 +34,5 @@ def render(loop: Loop) -> Signal:
             contact = strike_modes(loop, CASE_MODES, pitch * loop.rng.normal(1, 0.004), 0.0004)
             add_event(contact, 2.5 * create_burst(loop, 4 * pitch, decay=0.004, quality=0.8), 0)
             add_event(beats, pan_signal(pallet_gain * amplitude * contact, pan), onset + delay)
-    room = generate_noise(loop, {60: 0, 300: -2, 2000: -10, 10_000: -20})
+    room = generate_room_tone(loop)
     return mix_layers((add_reverb(loop, beats, decay_time=0.4, wet=0.08), 0), (room, -20))

@@ -2,7 +2,7 @@
 
 from lowtide_audio.grains import Mode, create_burst, create_strike
 from lowtide_audio.loop import Loop
-from lowtide_audio.noise import generate_noise
+from lowtide_audio.noise import generate_room_tone
 from lowtide_audio.reverb import add_reverb
 from lowtide_audio.signals import Signal, add_event, mix_layers, normalize_peak, pan_signal
 
@@ -41,5 +41,5 @@ def render(loop: Loop) -> Signal:
         add_keystroke(loop, keys, time, SPACE_BAR_PITCH, pan=0)
         ends_sentence = loop.rng.random() < 0.14
         time += loop.rng.uniform(0.7, 1.3) if ends_sentence else loop.rng.uniform(0.16, 0.36)
-    room = generate_noise(loop, {60: 0, 300: -2, 2000: -10, 10_000: -20})
+    room = generate_room_tone(loop)
     return mix_layers((add_reverb(loop, keys, decay_time=0.25, wet=0.15), 0), (room, -24))

@@ -5,7 +5,7 @@ import numpy as np
 from lowtide_audio.filters import equalize
 from lowtide_audio.grains import create_burst, create_bursts, scatter_grains
 from lowtide_audio.loop import Loop
-from lowtide_audio.noise import generate_noise
+from lowtide_audio.noise import generate_noise, generate_room_tone
 from lowtide_audio.reverb import add_reverb
 from lowtide_audio.signals import Signal, add_event, create_contour, mix_layers, pan_signal
 
@@ -56,5 +56,5 @@ def render(loop: Loop) -> Signal:
         (landings, -14),
     )
     paper = add_reverb(loop, pan_signal(paper, repeat_contour(PAN)), decay_time=0.3, wet=0.12)
-    room = generate_noise(loop, {60: 0, 300: -2, 2000: -10, 10_000: -20})
+    room = generate_room_tone(loop)
     return mix_layers((equalize(paper, {40: 0, 3000: 0, 8000: -2, 16_000: -8}), 0), (room, -26))
