@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-import { colors } from './src/theme.ts';
+import colors from './src/colors.json' with { type: 'json' };
 
 const APPLICATION_ID = 'app.lowtide';
 

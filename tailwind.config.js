@@ -1,4 +1,4 @@
-const { colors } = require('./src/theme');
+const colors = require('./src/colors.json');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {

@@ -15,7 +15,7 @@ const services = {
   ...createServices(apiUrl),
   ...(isBrowser && createBrowserStandIns()),
   ...createPremiumStandIns(),
-  ...createReminderStandIns(isBrowser, apiUrl),
+  ...createReminderStandIns(isBrowser),
   ...createPrivacyStandIns(isBrowser),
 };
 const launcher = registerApp(services);

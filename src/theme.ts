@@ -1,18 +1,7 @@
-export const colors = {
-  background: '#050505',
-  bar: '#0a0a0a',
-  surface: '#111111',
-  raised: '#191919',
-  outline: '#1e1e1e',
-  track: '#333333',
-  primary: '#f2f2f2',
-  secondary: '#9a9a9a',
-  inactive: '#8a8a8a',
-  active: '#ffffff',
-  inverse: '#050505',
-  danger: '#ff8a80',
-  water: '#8ec5ff',
-} as const;
+// The colors are JSON so that the Expo and Tailwind configurations can read them too.
+import colors from './colors.json';
+
+export { colors };
 
 export type ColorName = keyof typeof colors;
 

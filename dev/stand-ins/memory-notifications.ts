@@ -112,8 +112,8 @@ export function createMemoryNotifications(platform: PhonePlatform): MemoryNotifi
         (first, second) => first.deliveredAtMs - second.deliveredAtMs,
       )) {
         center.history.push(delivery);
+        if (!center.isAppVisible || center.platform === 'android') shown.set(delivery.id, delivery);
         if (center.isAppVisible) emit(delivery, 'deliver');
-        else shown.set(delivery.id, delivery);
       }
     },
     respond(action) {

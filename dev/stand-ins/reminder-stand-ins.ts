@@ -5,10 +5,7 @@ import { createBrowserNotifications } from './browser-notifications';
 import { browserPicker } from './browser-picker';
 import { createFakePushGateway } from './fake-push-gateway';
 
-export function createReminderStandIns(
-  isBrowser: boolean,
-  _apiUrl: string,
-): Partial<ReminderServices> {
+export function createReminderStandIns(isBrowser: boolean): Partial<ReminderServices> {
   const pushGateway = createFakePushGateway(`dev-${randomUUID()}`);
   if (!isBrowser) return { pushGateway };
   return {

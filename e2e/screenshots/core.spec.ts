@@ -44,3 +44,24 @@ test('mixer and timer', async ({ page, apiUrl }) => {
   await getButton(page, 'Mixer options').click();
   await captureScreen(page, 'mixer-options');
 });
+
+test('slots that cannot play', async ({ page, apiUrl }) => {
+  await page.route('**/media/audio/piano*', (route) => route.abort());
+  await openApp(page, apiUrl);
+  await page.evaluate(async () => {
+    const { mix } = (await lowtideDev.launcher.getApplication()).stores;
+    for (const soundId of ['rain', 'piano', 'withdrawn']) mix.addSound(soundId);
+  });
+  await getButton(page, 'Play').click();
+  await page.getByText("Couldn't load Piano").waitFor();
+  await captureScreen(page, 'sounds-download-failed');
+  await getTab(page, 'Mixer').click();
+  await captureScreen(page, 'mixer-failed-and-unavailable');
+});
+
+test('startup error', async ({ page, apiUrl }) => {
+  await openApp(page, apiUrl);
+  await page.evaluate(() => lowtideDev.launcher.restart(() => Promise.reject(new Error('Full'))));
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'startup-error');
+});

@@ -44,14 +44,16 @@ export function SceneCard({ scene, onPress }: SceneCardProps): ReactElement {
         contentPosition={{ top: '36%', left: '50%' }}
         recyclingKey={id}
       />
-      <View className="px-4 pb-3.5 pt-14">
+      <View>
         <Scrim edge="bottom" height="100%" opacity={0.9} />
-        <Text variant="sheetTitle" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="caption" numberOfLines={2}>
-          {detail}
-        </Text>
+        <View className="px-4 pb-3.5 pt-14">
+          <Text variant="sheetTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {detail}
+          </Text>
+        </View>
       </View>
       {isLocked && <LockBadge />}
       {hasFreeBadge && (

@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import {
+  AccessibilityInfo,
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
@@ -54,8 +56,17 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const variantStyle = textStyles[variant];
+  const liveText = props['aria-live'] && props.children;
+
+  // React Native's Text ignores aria-live, and iOS has no live regions.
+  useEffect(() => {
+    if (liveText && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(String(liveText));
+  }, [liveText]);
+
   return (
     <NativeText
+      accessibilityLiveRegion={liveText ? 'polite' : undefined}
       maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       {...props}
       style={[

@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStores, useStoreState } from '../hooks/use-application';
-import { useIsKeyboardVisible } from '../hooks/use-is-keyboard-visible';
+import { useKeyboardOverlap } from '../hooks/use-keyboard-overlap';
 import { durationsMs, GUTTER } from '../theme';
 import { useHasOpenSheet } from './sheet/sheet-store';
 import { useHighestAnchorTop } from './toast-anchor';
@@ -23,7 +23,7 @@ function useToastPosition(): { top: number } | { bottom: number } {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const anchorTop = useHighestAnchorTop();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardOverlap() > 0;
   const hasOpenSheet = useHasOpenSheet();
   if (isKeyboardVisible || hasOpenSheet) return { top: insets.top + MARGIN };
   const clearance =

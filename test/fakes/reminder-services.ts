@@ -13,6 +13,8 @@ export function createFakeReminderServices() {
     pushGateway: Object.assign(pushGateway, { unregister: jest.fn(pushGateway.unregister) }),
     systemPicker: { kind: 'dialog', open: jest.fn() },
     getTimeZone: jest.fn(() => 'Europe/Lisbon'),
+    hasTimeZoneChanged: jest.fn(() => false),
+    reloadRuntime: jest.fn(async () => {}),
     registerBackgroundHandlers: jest.fn(),
     shareText: jest.fn(async () => {}),
   };

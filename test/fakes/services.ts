@@ -21,14 +21,22 @@ function createFakeSecureStorage() {
 }
 
 function createFakeAudioSession() {
+  const clients = new Set();
   const session = {
     ...createEmitter(),
     /** The options of the active session, or null. */
     options: null,
     nowPlaying: null,
-    activate: async (options) => void (session.options = options),
+    async activate(client, options) {
+      clients.add(client);
+      session.options = options;
+    },
     showNowPlaying: async (nowPlaying) => void (session.nowPlaying = nowPlaying),
-    release: async () => void Object.assign(session, { options: null, nowPlaying: null }),
+    async release(client) {
+      clients.delete(client);
+      if (client === 'ambient') session.nowPlaying = null;
+      if (clients.size === 0) session.options = null;
+    },
   };
   return session;
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
   Keyboard,
-  KeyboardAvoidingView,
   Platform,
   Pressable,
   ScrollView,
@@ -21,6 +20,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useKeyboardOverlap } from '../../hooks/use-keyboard-overlap';
 import { durationsMs } from '../../theme';
 import { Text } from '../text';
 import { removeSheet, type SheetEntry } from './sheet-store';
@@ -51,6 +51,7 @@ export function SheetPanel({ sheet, isTopmost }: SheetPanelProps): ReactElement 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  const keyboardOverlap = useKeyboardOverlap();
   const openFraction = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
@@ -96,11 +97,13 @@ export function SheetPanel({ sheet, isTopmost }: SheetPanelProps): ReactElement 
           className="flex-1 bg-background/70"
         />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+      <View
         pointerEvents="box-none"
-        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
+        className="flex-1 justify-end"
+        style={{
+          paddingTop: insets.top + 24,
+          paddingBottom: Math.max(0, keyboardOverlap - insets.bottom),
+        }}
       >
         <Animated.View style={[{ flexShrink: 1 }, panelStyle]}>
           <View className="shrink rounded-t-sheet border-t border-outline bg-surface">
@@ -138,7 +141,7 @@ export function SheetPanel({ sheet, isTopmost }: SheetPanelProps): ReactElement 
             )}
           </View>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { ToastAnchor } from '../../components/toast-anchor';
 import { Touchable } from '../../components/touchable';
 import { countExcessCharacters, isDraftValid } from '../../core/chat';
 import { useApplication, useStoreState } from '../../hooks/use-application';
+import { HelplineLink } from './helpline-link';
 import { useRemainingMessages } from './use-remaining-messages';
 
 /** The line above the input: what prevents sending, or else the free messages left. */
@@ -41,6 +42,10 @@ export function Composer(): ReactElement {
   const draft = useStoreState('chatDraft', (state) => state.draft);
   const isOnline = useStoreState('device', (state) => state.isOnline);
   const hasPendingReply = useStoreState('chatReply', (state) => state.pendingReply !== null);
+  const hasLastMessageFailed = useStoreState(
+    'chatHistory',
+    (state) => state.messages.at(-1)?.status === 'failed',
+  );
 
   function sendDraft(): void {
     services.haptics.playLightImpact();
@@ -49,6 +54,7 @@ export function Composer(): ReactElement {
 
   return (
     <ToastAnchor className="gap-2 px-5 pb-2 pt-1.5">
+      {(!isOnline || hasLastMessageFailed) && <HelplineLink />}
       <View className="min-h-[18px]">
         <ComposerStatus draft={draft} />
       </View>
@@ -59,7 +65,7 @@ export function Composer(): ReactElement {
           placeholder={t('composer.placeholder')}
           value={draft}
           onChangeText={stores.chatDraft.setDraft}
-          className="max-h-32 min-h-11 min-w-0 flex-1 px-0 pb-2.5 pt-2.5 web:[field-sizing:content]"
+          className="max-h-32 min-h-11 min-w-0 flex-1 px-0 pb-2.5 pt-2.5"
         />
         {hasPendingReply ? (
           <Touchable

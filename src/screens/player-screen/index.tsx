@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { EmptyState } from '../../components/empty-state';
 import { IconButton } from '../../components/icon-button';
 import { SoloVolumeControl } from '../../components/playback/solo-volume-control';
 import { hasTrackNotice, TrackNotice } from '../../components/playback/track-notice';
@@ -12,6 +11,7 @@ import { Screen } from '../../components/screen';
 import { Scrim } from '../../components/scrim';
 import { Text } from '../../components/text';
 import { ToastAnchor } from '../../components/toast-anchor';
+import { WithdrawnScreen } from '../../components/withdrawn-screen';
 import { useAppNavigation, type ScreenProps } from '../../hooks/use-app-navigation';
 import { DriftingArtwork } from './drifting-artwork';
 import { usePlayerScreen } from './use-player-screen';
@@ -23,18 +23,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
     usePlayerScreen(route.params.soundId);
   const closePlayer = () => navigation.goBack();
 
-  if (!sound) {
-    return (
-      <Screen hasBottomInset>
-        <EmptyState
-          icon="slash"
-          title={t('unavailable.title')}
-          message={t('unavailable.message')}
-          action={{ label: t('close'), onPress: closePlayer }}
-        />
-      </Screen>
-    );
-  }
+  if (!sound) return <WithdrawnScreen message={t('withdrawn')} />;
 
   return (
     <Screen

@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '../../components/empty-state';
-import { Screen } from '../../components/screen';
 import { Touchable } from '../../components/touchable';
+import { WithdrawnScreen } from '../../components/withdrawn-screen';
 import { findScene, type PlaybackSource } from '../../core/playback';
 import { useAppNavigation, type ScreenProps } from '../../hooks/use-app-navigation';
 import { useStoreState } from '../../hooks/use-application';
@@ -23,18 +22,7 @@ export function SceneScreen({ route }: ScreenProps<'Scene'>): ReactElement {
   const isPlaying = useStoreState('playback', (state) => isSourcePlaying(state, source));
   const [areControlsVisible, setAreControlsVisible] = useState(true);
 
-  if (!scene) {
-    return (
-      <Screen hasBottomInset>
-        <EmptyState
-          icon="slash"
-          title={t('unavailable.title')}
-          message={t('unavailable.message')}
-          action={{ label: t('close'), onPress: () => navigation.goBack() }}
-        />
-      </Screen>
-    );
-  }
+  if (!scene) return <WithdrawnScreen message={t('withdrawn')} />;
 
   return (
     <View

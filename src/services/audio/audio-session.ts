@@ -9,6 +9,8 @@ export interface SessionOptions {
   allowsOtherAudio: boolean;
 }
 
+type SessionClient = 'ambient' | 'alarm';
+
 export interface NowPlaying {
   title: string;
   subtitle: string;
@@ -22,9 +24,10 @@ export type AudioSessionEvent =
 
 /** The system's side of playback: audio focus, the lock screen and the foreground service. */
 export interface AudioSession {
-  activate(options: SessionOptions): Promise<void>;
+  activate(client: SessionClient, options: SessionOptions): Promise<void>;
   showNowPlaying(nowPlaying: NowPlaying): Promise<void>;
-  release(): Promise<void>;
+  /** The session stays active while another client uses it. */
+  release(client: SessionClient): Promise<void>;
   /** Returns the function that unsubscribes `listener`. */
   subscribe(listener: (event: AudioSessionEvent) => void): () => void;
 }
@@ -55,6 +58,9 @@ function subscribe(listener: (event: AudioSessionEvent) => void): () => void {
     PlaybackNotificationManager.addEventListener('playbackNotificationStop', () =>
       listener({ type: 'stop' }),
     ),
+    PlaybackNotificationManager.addEventListener('playbackNotificationDismissed', () =>
+      listener({ type: 'stop' }),
+    ),
     AudioManager.addSystemEventListener('interruption', ({ type, shouldResume }) =>
       listener(
         type === 'began'
@@ -72,6 +78,7 @@ function subscribe(listener: (event: AudioSessionEvent) => void): () => void {
 
 export function createAudioSession(): AudioSession {
   const enqueue = pLimit(1);
+  const clients = new Set<SessionClient>();
   let areControlsConfigured = false;
   let isObservingInterruptions = false;
 
@@ -82,7 +89,11 @@ export function createAudioSession(): AudioSession {
     isObservingInterruptions = shouldObserve;
   }
 
-  async function activate({ allowsOtherAudio }: SessionOptions): Promise<void> {
+  async function activate(
+    client: SessionClient,
+    { allowsOtherAudio }: SessionOptions,
+  ): Promise<void> {
+    clients.add(client);
     AudioManager.setAudioSessionOptions({
       iosCategory: 'playback',
       iosMode: 'default',
@@ -98,6 +109,8 @@ export function createAudioSession(): AudioSession {
       title: nowPlaying.title,
       artist: nowPlaying.subtitle,
       state: nowPlaying.isPlaying ? 'playing' : 'paused',
+      // iOS ignores `state` and derives its button from the speed.
+      speed: nowPlaying.isPlaying ? 1 : 0,
       ...(nowPlaying.artworkUri && { artwork: convertArtworkUri(nowPlaying.artworkUri) }),
     });
     if (areControlsConfigured) return;
@@ -110,17 +123,21 @@ export function createAudioSession(): AudioSession {
     areControlsConfigured = true;
   }
 
-  async function release(): Promise<void> {
-    areControlsConfigured = false;
+  async function release(client: SessionClient): Promise<void> {
+    clients.delete(client);
+    if (client === 'ambient') {
+      areControlsConfigured = false;
+      await PlaybackNotificationManager.hide();
+    }
+    if (clients.size > 0) return;
     observeInterruptions(false);
-    await PlaybackNotificationManager.hide();
     await AudioManager.setAudioSessionActivity(false);
   }
 
   return {
-    activate: (options) => enqueue(activate, options),
+    activate: (client, options) => enqueue(activate, client, options),
     showNowPlaying: (nowPlaying) => enqueue(showNowPlaying, nowPlaying),
-    release: () => enqueue(release),
+    release: (client) => enqueue(release, client),
     subscribe,
   };
 }

@@ -61,7 +61,7 @@ export function createMixPlayer(
   async function startOutput(current: Playback, options: SessionOptions): Promise<void> {
     const isExpected = () => playback === current && current.isPlaying;
     try {
-      await audioSession.activate(options);
+      await audioSession.activate('ambient', options);
       if (isExpected()) await current.engine.startClock();
       if (!isExpected()) return;
       // The audio clock halts during a pause, so the deadline is mapped onto it again.
@@ -92,7 +92,7 @@ export function createMixPlayer(
     try {
       await engine.close();
     } finally {
-      if (!playback) await audioSession.release();
+      if (!playback) await audioSession.release('ambient');
     }
   }
 

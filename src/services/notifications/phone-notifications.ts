@@ -39,8 +39,8 @@ function subscribe(listener: (event: NotificationEvent) => void): () => void {
   async function handleNotification(notification: Notification): Promise<NotificationBehavior> {
     const subject = parseSubject(notification.request.identifier);
     if (subject) listener({ ...convertNotification(notification), action: 'deliver' });
-    // In the foreground, the app shows and plays an alarm itself.
-    const isShown = subject?.kind !== 'alarm';
+    // On iOS the app plays an alarm itself, which silent mode does not mute.
+    const isShown = subject?.kind !== 'alarm' || Platform.OS === 'android';
     return {
       shouldShowBanner: isShown,
       shouldShowList: isShown,

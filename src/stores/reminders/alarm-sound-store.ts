@@ -20,6 +20,8 @@ export interface AlarmSoundStore extends ReadonlyStore<AlarmSoundState> {
   stopPreview(): void;
   /** Plays the rest of an alarm that began `elapsedMs` ago. */
   ring(soundId: AlarmSoundId, elapsedMs: number): void;
+  /** Pauses everything that the app plays, for an alarm that the system is sounding. */
+  yieldToSystemAlarm(): void;
   stop(): void;
 }
 
@@ -42,7 +44,7 @@ export function createAlarmSoundStore(
     }
     enqueue(async () => {
       if (currentClip !== clip) return;
-      await audioSession.activate(playbackSettings.getState());
+      await audioSession.activate('alarm', playbackSettings.getState());
       await player.play(clip, stopClip);
     }).catch(() => {
       context.toast.show({ message: i18n.t('playback.outputError') });
@@ -55,8 +57,7 @@ export function createAlarmSoundStore(
     if (currentClip) return;
     if (shouldResumePlayback && playback.getState().status === 'paused') playback.resume();
     shouldResumePlayback = false;
-    // Paused or playing ambient sound still needs the session.
-    if (playback.getState().status === 'stopped') await audioSession.release();
+    await audioSession.release('alarm');
   }
 
   function stop(): void {
@@ -88,6 +89,11 @@ export function createAlarmSoundStore(
         offsetSec: elapsedMs / 1000,
         durationSec: (RING_DURATION_MS - elapsedMs) / 1000,
       });
+    },
+    yieldToSystemAlarm() {
+      shouldResumePlayback = false;
+      stop();
+      playback.pause();
     },
     stopPreview,
     stop,

@@ -66,12 +66,16 @@ export async function createReminderStores(
     notificationEvents: createNotificationEventsStore(context, actionStores),
   };
 
-  function handleForeground(): void {
+  async function handleForeground(): Promise<void> {
     void refreshReminders(stores);
-    void stores.notificationEvents.takeOverDeliveredAlarm();
+    await stores.notificationEvents.takeOverDeliveredAlarm();
+    if (context.services.hasTimeZoneChanged() && ringing.getState().alarmId === null) {
+      baseStores.playback.stop();
+      await context.services.reloadRuntime();
+    }
   }
 
-  if (device.getState().isForeground) handleForeground();
+  if (device.getState().isForeground) void handleForeground();
   device.onForeground(handleForeground);
   device.onReconnect(() => void pushRegistration.sync());
   return stores;

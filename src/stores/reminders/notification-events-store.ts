@@ -62,6 +62,7 @@ export function createNotificationEventsStore(
   ): Promise<void> {
     if (action === 'snooze') return ringing.snooze(alarmId);
     if (action === 'stop') return ringing.stop(alarmId);
+    if (action === 'open') return ringing.takeOver(alarmId, deliveredAtMs);
     return ringing.start(alarmId, deliveredAtMs);
   }
 

@@ -1,7 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
 import { planNotifications } from '../../core/notifications/notification-plan';
-import type { PlannedNotification } from '../../core/notifications/planned-notification';
+import {
+  parseSubject,
+  type PlannedNotification,
+} from '../../core/notifications/planned-notification';
 import type { ReadonlyStore, StoreContext } from '../store-context';
 import type { AlarmsStore } from './alarms-store';
 import type { NotificationPermissionStore } from './notification-permission-store';
@@ -29,7 +32,7 @@ export function createNotificationScheduleStore(
   context: StoreContext,
   { alarms, notificationPermission, water }: ScheduleDependencies,
 ): NotificationScheduleStore {
-  const { notifications, appLifecycle, getTimeZone } = context.services;
+  const { notifications, appLifecycle, getTimeZone, hasTimeZoneChanged } = context.services;
   const enqueue = createTaskQueue(context);
   const store = createStore<NotificationScheduleState>(() => ({
     hasFailed: false,
@@ -56,8 +59,24 @@ export function createNotificationScheduleStore(
     fingerprints.set(notification.id, fingerprint);
   }
 
+  /**
+   * Returns whether an alarm whose time seems past may still have to ring: Android delivers an
+   * inexact one up to an hour late, and after a zone change `Date` has the previous offset.
+   */
+  function mayHaveLateAlarm(): boolean {
+    const isInexact = !notificationPermission.getState().allowsExactAlarms;
+    return hasTimeZoneChanged() || (isInexact && !appLifecycle.isForeground());
+  }
+
+  function isActiveAlarmRequest(id: string): boolean {
+    const subject = parseSubject(id);
+    const alarm = subject?.kind === 'alarm' ? alarms.find(subject.alarmId) : undefined;
+    return alarm !== undefined && (alarm.enabled || alarm.snoozedUntilMs !== null);
+  }
+
   async function applyPlan(): Promise<void> {
-    await alarms.disableExpired();
+    const shouldKeepAlarms = mayHaveLateAlarm();
+    if (!shouldKeepAlarms) await alarms.disableExpired();
     const { status } = notificationPermission.getState();
     if (status === null) return;
 
@@ -74,7 +93,7 @@ export function createNotificationScheduleStore(
 
     // Cancelling first keeps the pending count within the system's limit throughout.
     for (const id of scheduledIds) {
-      if (plannedIds.has(id)) continue;
+      if (plannedIds.has(id) || (shouldKeepAlarms && isActiveAlarmRequest(id))) continue;
       await notifications.cancel(id);
       fingerprints.delete(id);
     }

@@ -12,9 +12,11 @@ interface RingingState {
 }
 
 export interface RingingStore extends ReadonlyStore<RingingState> {
-  /** Takes the alarm over from its notification, which began to ring at `startedAtMs`. */
+  /** Opens the ringing view for a notification that began to ring at `startedAtMs`. */
   start(alarmId: string, startedAtMs: number): Promise<void>;
-  /** Takes over an alarm whose notification is ringing as the user opens the app. */
+  /** Like `start`, and plays the rest of the sound in the app, for a notification that is gone. */
+  takeOver(alarmId: string, startedAtMs: number): Promise<void>;
+  /** Starts an alarm whose notification is ringing as the user opens the app. */
   startIfDelivered(): Promise<void>;
   snooze(alarmId: string): Promise<void>;
   stop(alarmId: string): Promise<void>;
@@ -42,7 +44,7 @@ export function createRingingStore(
     await Promise.allSettled(delivered.map(({ id }) => notifications.dismiss(id)));
   }
 
-  async function start(alarmId: string, startedAtMs: number): Promise<void> {
+  async function takeOver(alarmId: string, startedAtMs: number): Promise<void> {
     const alarm = alarms.find(alarmId);
     if (alarm) {
       store.setState({ alarmId });
@@ -50,6 +52,14 @@ export function createRingingStore(
       if (elapsedMs < RING_DURATION_MS) alarmSound.ring(alarm.soundId, elapsedMs);
     }
     await dismissNotifications(alarmId);
+  }
+
+  async function start(alarmId: string, startedAtMs: number): Promise<void> {
+    if (notifications.platform === 'ios' || !alarms.find(alarmId))
+      return takeOver(alarmId, startedAtMs);
+    // Android's notification sounds at the alarm volume; the app has only the media volume.
+    alarmSound.yieldToSystemAlarm();
+    store.setState({ alarmId });
   }
 
   async function silence(alarmId: string): Promise<void> {
@@ -63,6 +73,7 @@ export function createRingingStore(
   return {
     ...store,
     start,
+    takeOver,
     async startIfDelivered() {
       const ringing = (await getDeliveredAlarms()).find(
         ({ deliveredAtMs }) => Date.now() - deliveredAtMs < RING_DURATION_MS,

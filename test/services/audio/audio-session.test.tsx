@@ -32,7 +32,7 @@ function emitSystemEvent(name, event) {
 }
 
 test('takes the audio focus and does not mix by default', async () => {
-  await createAudioSession().activate({ allowsOtherAudio: false });
+  await createAudioSession().activate('ambient', { allowsOtherAudio: false });
 
   expect(AudioManager.observeAudioInterruptions).toHaveBeenLastCalledWith('gain');
   expect(AudioManager.setAudioSessionOptions).toHaveBeenCalledWith({
@@ -43,7 +43,7 @@ test('takes the audio focus and does not mix by default', async () => {
 });
 
 test('alongside other apps, mixes on iOS and leaves the focus alone on Android', async () => {
-  await createAudioSession().activate({ allowsOtherAudio: true });
+  await createAudioSession().activate('ambient', { allowsOtherAudio: true });
 
   expect(AudioManager.setAudioSessionOptions.mock.calls[0][0].iosOptions).toEqual([
     'mixWithOthers',
@@ -78,13 +78,34 @@ test('passes the artwork as a decoded path', async () => {
 
 test('release gives up the focus, the notification and the session', async () => {
   const session = createAudioSession();
-  await session.activate({ allowsOtherAudio: false });
+  await session.activate('ambient', { allowsOtherAudio: false });
 
-  await session.release();
+  await session.release('ambient');
 
   expect(AudioManager.observeAudioInterruptions).toHaveBeenLastCalledWith(false);
   expect(PlaybackNotificationManager.hide).toHaveBeenCalled();
   expect(AudioManager.setAudioSessionActivity).toHaveBeenLastCalledWith(false);
+});
+
+test('the session stays active while an alarm still plays', async () => {
+  const session = createAudioSession();
+  await session.activate('ambient', { allowsOtherAudio: false });
+  await session.activate('alarm', { allowsOtherAudio: false });
+
+  await session.release('ambient');
+
+  expect(AudioManager.setAudioSessionActivity).not.toHaveBeenCalledWith(false);
+});
+
+test('swiping the notification away stops playback', () => {
+  const listener = jest.fn();
+  createAudioSession().subscribe(listener);
+
+  new Map(PlaybackNotificationManager.addEventListener.mock.calls).get(
+    'playbackNotificationDismissed',
+  )();
+
+  expect(listener).toHaveBeenCalledWith({ type: 'stop' });
 });
 
 test.each([

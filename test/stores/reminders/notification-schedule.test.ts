@@ -136,3 +136,39 @@ test("a water reminder's delivery leaves a one-time alarm of the same minute pen
 
   expect([...notifications.pending.values()]).toMatchObject([{ content: { alarmId: id } }]);
 });
+
+test.each([
+  [
+    'exact alarms are not allowed',
+    ({ notifications }) => (notifications.permission.allowsExactAlarms = false),
+  ],
+  [
+    'the time zone has changed',
+    ({ services }) => services.hasTimeZoneChanged.mockReturnValue(true),
+  ],
+])(
+  'a background run keeps an overdue one-time alarm when %s',
+  async (_description, applyCondition) => {
+    const application = await launchReminders();
+    const { stores, notifications, addAlarm, setForeground } = application;
+    const { id } = await addAlarm();
+    await setForeground(false);
+    applyCondition(application);
+    await stores.notificationPermission.refresh();
+    setNow(`${MONDAY}T07:20`);
+
+    await stores.notificationSchedule.reconcile();
+
+    expect([...notifications.pending.values()]).toMatchObject([{ content: { alarmId: id } }]);
+  },
+);
+
+test('the runtime is reloaded on the return to the foreground in another time zone', async () => {
+  const { services, setForeground } = await launchReminders();
+  await setForeground(false);
+  services.hasTimeZoneChanged.mockReturnValue(true);
+
+  await setForeground(true);
+
+  expect(services.reloadRuntime).toHaveBeenCalledTimes(1);
+});
