@@ -4,21 +4,24 @@ import { registerApp } from '../src/register-app';
 import { createServices } from '../src/services/create-services';
 import { getDevApiUrl } from './api-url';
 import { createBrowserStandIns } from './stand-ins/browser-stand-ins';
-import { createPremiumStandIns } from './stand-ins/premium-stand-ins';
-import { createPrivacyStandIns } from './stand-ins/privacy-stand-ins';
-import { createReminderStandIns } from './stand-ins/reminder-stand-ins';
+import { createCommonStandIns } from './stand-ins/common-stand-ins';
 
 const isBrowser = Platform.OS === 'web';
-const apiUrl = getDevApiUrl(isBrowser);
 
 const services = {
-  ...createServices(apiUrl),
+  ...createServices(getDevApiUrl(isBrowser)),
+  ...createCommonStandIns(),
   ...(isBrowser && createBrowserStandIns()),
-  ...createPremiumStandIns(),
-  ...createReminderStandIns(isBrowser),
-  ...createPrivacyStandIns(isBrowser),
 };
 const launcher = registerApp(services);
+
+if (isBrowser) {
+  // A multiline input grows with its text on phones, and needs this rule to do so in a browser.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
+}
 
 // The end-to-end tests and the debugger console control the stand-ins through this global.
 Object.assign(globalThis, { lowtideDev: { services, launcher } });

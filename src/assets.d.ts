@@ -4,14 +4,4 @@ declare module '*.ogg' {
   export default assetModule;
 }
 
-declare module '*.flac' {
-  const assetModule: number;
-  export default assetModule;
-}
-
-declare module '*.webp' {
-  const assetModule: number;
-  export default assetModule;
-}
-
 declare module '*.css';

@@ -8,4 +8,3 @@ export type ColorName = keyof typeof colors;
 export const durationsMs = { control: 180, screen: 350, crossfade: 800 } as const;
 
 export const GUTTER = 20;
-export const CARD_GAP = 12;

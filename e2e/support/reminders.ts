@@ -1,7 +1,7 @@
 import { expect, getButton } from './fixtures';
 
 /** A Sunday evening in the tests' time zone, which is UTC in January. */
-export const START_TIME = '2027-01-10T22:41:00Z';
+const START_TIME = '2027-01-10T22:41:00Z';
 
 /** Makes the page's date controllable through `advanceClock`. Call it before opening the app. */
 export function installClock(page, time = START_TIME) {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,8 @@ interface ConfirmSheetProps {
   description: string;
   confirmLabel: string;
   isBusy?: boolean;
+  /** Shown above the buttons. */
+  children?: ReactNode;
   onConfirm(): void;
   onClose(): void;
 }
@@ -19,6 +21,7 @@ interface ConfirmSheetProps {
 export function ConfirmSheet({
   confirmLabel,
   isBusy,
+  children,
   onConfirm,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
@@ -26,6 +29,7 @@ export function ConfirmSheet({
   return (
     <Sheet {...sheetProps}>
       <View className="gap-3 pt-2">
+        {children}
         <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
         <Button variant="secondary" label={t('cancel')} onPress={sheetProps.onClose} />
       </View>

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 const CONTEXT_MESSAGE_COUNT = 20;
 const MAX_TITLE_LENGTH = 80;
 

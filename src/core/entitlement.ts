@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const TRUST_PERIOD_MS = 7 * 24 * 60 * 60_000;
+const TRUST_PERIOD_MS = 7 * 24 * 60 * 60_000;
 
 export const PAID_PLANS = ['monthly', 'lifetime'] as const;
 export type PaidPlan = (typeof PAID_PLANS)[number];

@@ -1,7 +1,7 @@
 export const TIMER_PRESETS_MIN = [15, 30, 45, 60, 90];
-export const MIN_TIMER_MIN = 1;
-export const MAX_TIMER_MIN = 480;
-export const TIMER_EXTENSION_MIN = 15;
+const MIN_TIMER_MIN = 1;
+const MAX_TIMER_MIN = 480;
+const TIMER_EXTENSION_MIN = 15;
 
 const MAX_FADE_SEC = 30;
 const MS_PER_MIN = 60_000;

@@ -7,7 +7,7 @@ import { useToday } from './use-today';
 
 /** Returns a function from "YYYY-MM-DD" to "Today", "Fri 15 Jan" or, in another year, its date. */
 export function useDayFormat(): (date: string) => string {
-  const { t } = useTranslation('notes');
+  const { t } = useTranslation();
   const [{ languageTag }] = useLocales();
   const today = useToday();
 

@@ -64,7 +64,7 @@ export async function openApplication(
   }
 
   try {
-    const addCleanup = (cleanup: () => unknown) => void cleanups.push(cleanup);
+    const addCleanup = (cleanup: () => unknown): void => void cleanups.push(cleanup);
     const context = await openContext({ services, addCleanup, restartApplication });
     return { ...context, stores: await createStores(context), close };
   } catch (error) {

@@ -21,7 +21,7 @@ export async function createStores(context: StoreContext): Promise<Stores> {
   const [chat, library, notes, privacy, reminders, weather] = await Promise.all([
     createChatStores(context, baseStores),
     createLibraryStores(context, baseStores),
-    createNotesStores(context, baseStores),
+    createNotesStores(context),
     createPrivacyStores(context, baseStores),
     createReminderStores(context, baseStores),
     createWeatherStores(context, baseStores),

@@ -1,6 +1,6 @@
 import { createMediaCache } from '../../src/services/media-cache/media-cache';
 import { createFakeMediaFiles } from '../fakes/media-files';
-import { useFakeClock } from '../support/playback';
+import { installFakeClock } from '../support/playback';
 import { flushPromises } from '../support/wait-until';
 
 const OLD_DIGEST = 'a'.repeat(64);
@@ -94,7 +94,7 @@ test("a response with the wrong content, such as a Wi-Fi portal's, is rejected",
 });
 
 test('a download without progress for 20 s is aborted', async () => {
-  useFakeClock();
+  installFakeClock();
   const { cache, files } = createCache();
   files.download.mockImplementationOnce(
     (_url, _name, { signal }) =>

@@ -14,7 +14,7 @@ export async function launchPlayingMix(volumes, options) {
 }
 
 /** Fakes the clock and the JavaScript timers, and leaves promises and sockets working. */
-export function useFakeClock() {
+export function installFakeClock() {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 }
 

@@ -8,7 +8,7 @@ import { flushPromises } from './wait-until';
 /** A Monday. */
 export const MONDAY = '2027-01-11';
 
-export function formatDateTime(timeMs) {
+function formatDateTime(timeMs) {
   return `${formatLocalDate(timeMs)}T${formatLocalTime(timeMs)}`;
 }
 

@@ -13,7 +13,7 @@ export function TimerButton({ disabled }: { disabled?: boolean }): ReactElement 
   const formatClockTime = useClockFormat();
   const timer = useStoreState('playback', (state) => state.timer);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
   // The label names the end time, so that a screen reader has nothing to announce every second.
   const time = timer && formatClockTime(timer.endsAtMs);
 

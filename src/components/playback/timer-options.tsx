@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createSleepTimer, TIMER_PRESETS_MIN } from '../../core/sleep-timer';
+import { TIMER_PRESETS_MIN } from '../../core/sleep-timer';
 import { useApplication, useStoreState } from '../../hooks/use-application';
 import { useClockFormat } from '../../hooks/use-clock-format';
 import { Button } from '../button';
@@ -49,10 +49,9 @@ export function TimerOptions({ onDone }: { onDone(): void }): ReactElement {
   const isCustom = durationMin !== undefined && !TIMER_PRESETS_MIN.includes(durationMin);
 
   function startTimer(minutes: number): void {
-    stores.playback.startTimer(minutes);
+    const { endsAtMs } = stores.playback.startTimer(minutes);
     services.haptics.playLightImpact();
-    const time = formatClockTime(createSleepTimer(minutes, Date.now()).endsAtMs);
-    stores.toast.show({ message: t('started', { time }) });
+    stores.toast.show({ message: t('started', { time: formatClockTime(endsAtMs) }) });
     onDone();
   }
 

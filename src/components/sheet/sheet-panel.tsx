@@ -77,6 +77,12 @@ export function SheetPanel({ sheet, isTopmost }: SheetPanelProps): ReactElement 
     transform: [{ translateY: (1 - openFraction.get()) * windowHeight + dragOffset.get() }],
   }));
 
+  const descriptionText = description && (
+    <Text variant="detail" color="secondary" className="mb-4">
+      {description}
+    </Text>
+  );
+
   return (
     <View
       role="dialog"
@@ -108,16 +114,11 @@ export function SheetPanel({ sheet, isTopmost }: SheetPanelProps): ReactElement 
         <Animated.View style={[{ flexShrink: 1 }, panelStyle]}>
           <View className="shrink rounded-t-sheet border-t border-outline bg-surface">
             <GestureDetector gesture={dragGesture}>
-              <View className="px-5 pb-4 pt-2.5" collapsable={false}>
+              <View className={`px-5 pt-2.5 ${description ? 'pb-1' : 'pb-4'}`} collapsable={false}>
                 <View className="mb-4 h-1 w-10 self-center rounded-full bg-track" />
                 <Text variant="sheetTitle" role="heading">
                   {title}
                 </Text>
-                {description && (
-                  <Text variant="detail" color="secondary" className="mt-1">
-                    {description}
-                  </Text>
-                )}
               </View>
             </GestureDetector>
             {hasOwnScroll ? (
@@ -128,6 +129,7 @@ export function SheetPanel({ sheet, isTopmost }: SheetPanelProps): ReactElement 
                   paddingBottom: insets.bottom,
                 }}
               >
+                <View className="px-5">{descriptionText}</View>
                 {children}
               </View>
             ) : (
@@ -136,6 +138,7 @@ export function SheetPanel({ sheet, isTopmost }: SheetPanelProps): ReactElement 
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: insets.bottom + 16 }}
               >
+                {descriptionText}
                 {children}
               </ScrollView>
             )}

@@ -21,7 +21,7 @@ export function MixerScreen(): ReactElement {
   const { name, soundIds, availableSounds, emptySlotCount } = useMixerScreen();
   const insets = useSafeAreaInsets();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const closePicker = () => setIsPickerOpen(false);
+  const closePicker = (): void => setIsPickerOpen(false);
   const isEmpty = soundIds.length === 0;
 
   const controls = (

@@ -21,7 +21,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
   const navigation = useAppNavigation();
   const { sound, source, trackStatus, isPlaying, isFavorite, toggleFavorite, addSoundToMix } =
     usePlayerScreen(route.params.soundId);
-  const closePlayer = () => navigation.goBack();
+  const closePlayer = (): void => navigation.goBack();
 
   if (!sound) return <WithdrawnScreen message={t('withdrawn')} />;
 

@@ -59,7 +59,7 @@ export function createMixPlayer(
   }
 
   async function startOutput(current: Playback, options: SessionOptions): Promise<void> {
-    const isExpected = () => playback === current && current.isPlaying;
+    const isExpected = (): boolean => playback === current && current.isPlaying;
     try {
       await audioSession.activate('ambient', options);
       if (isExpected()) await current.engine.startClock();
@@ -78,7 +78,7 @@ export function createMixPlayer(
     current.isPlaying = false;
     current.isAudible = false;
     // The output is already silent, so a failure to suspend or close it has no audible effect.
-    const finish = () => void onSilent().catch(console.warn);
+    const finish = (): void => void onSilent().catch(console.warn);
     if (shouldRamp) {
       current.engine.mute(finish);
     } else {

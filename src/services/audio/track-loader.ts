@@ -29,8 +29,8 @@ export function createTrackLoader(
 
   async function loadSlot(slot: Slot): Promise<void> {
     const { soundId, audioUrl } = slot.track;
-    const isCurrent = () => slots.get(soundId) === slot;
-    const reportStatus = (status: TrackStatus) => {
+    const isCurrent = (): boolean => slots.get(soundId) === slot;
+    const reportStatus = (status: TrackStatus): void => {
       slot.hasFailed = status.kind === 'failed';
       if (isCurrent()) onStatusChange(soundId, status);
     };

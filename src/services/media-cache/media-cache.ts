@@ -48,7 +48,8 @@ export function createMediaCache(options: MediaCacheOptions): MediaCache {
   ): Promise<void> {
     const { fileName, fileNamePrefix, sha256 } = parseMediaUrl(mediaUrl);
     const partialName = PARTIAL_FILE_PREFIX + fileName;
-    const startStallTimeout = () => setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+    const startStallTimeout = (): ReturnType<typeof setTimeout> =>
+      setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
     let stallTimeout = startStallTimeout();
     try {
       await files.download(apiUrl + mediaUrl, partialName, {

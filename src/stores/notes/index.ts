@@ -1,4 +1,3 @@
-import type { BaseStores } from '../base-stores';
 import type { StoreContext } from '../store-context';
 import { createNotesScreenStore, type NotesScreenStore } from './notes-screen-store';
 import { createNotesStore, type NotesStore } from './notes-store';
@@ -10,10 +9,7 @@ export interface NotesStores {
   tasks: TasksStore;
 }
 
-export async function createNotesStores(
-  context: StoreContext,
-  _baseStores: BaseStores,
-): Promise<NotesStores> {
+export async function createNotesStores(context: StoreContext): Promise<NotesStores> {
   const [notes, notesScreen, tasks] = await Promise.all([
     createNotesStore(context),
     createNotesScreenStore(context),

@@ -36,7 +36,7 @@ export interface PlaybackStore extends ReadonlyStore<PlaybackState> {
   /** Releases the audio and clears the timer. */
   stop(): void;
   retryTrack(soundId: string): void;
-  startTimer(durationMin: number): void;
+  startTimer(durationMin: number): SleepTimer;
   extendTimer(): void;
   cancelTimer(): void;
   /** Stops playback if the timer's deadline has passed, and returns whether it had. */
@@ -182,7 +182,11 @@ export function createPlaybackStore(
       if (store.getState().status === 'playing') player.retry(soundId);
       else resume();
     },
-    startTimer: (durationMin) => setTimer(createSleepTimer(durationMin, Date.now())),
+    startTimer(durationMin) {
+      const timer = createSleepTimer(durationMin, Date.now());
+      setTimer(timer);
+      return timer;
+    },
     extendTimer() {
       const { timer } = store.getState();
       if (timer) setTimer(extendSleepTimer(timer, Date.now()));

@@ -2,7 +2,7 @@ import { MIX_SOURCE } from '../../../src/core/playback';
 import { createFakeServices } from '../../fakes/services';
 import { createCatalogWithout, getBundledSound } from '../../support/catalog';
 import { launchApplication } from '../../support/launch-application';
-import { advanceClocks, launchPlayingMix, useFakeClock } from '../../support/playback';
+import { advanceClocks, launchPlayingMix, installFakeClock } from '../../support/playback';
 import { flushPromises, waitUntil } from '../../support/wait-until';
 
 function getLoopGains(audioContext) {
@@ -60,7 +60,7 @@ describe('mixing', () => {
   });
 
   test('removing the last sound releases the audio', async () => {
-    useFakeClock();
+    installFakeClock();
     const { mix, playback, services, audioContext } = await launchPlayingMix({ rain: 50 });
 
     mix.removeSound('rain');

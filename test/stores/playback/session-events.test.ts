@@ -1,4 +1,4 @@
-import { advanceClocks, launchPlayingMix, useFakeClock } from '../../support/playback';
+import { advanceClocks, launchPlayingMix, installFakeClock } from '../../support/playback';
 import { flushPromises } from '../../support/wait-until';
 
 const CALL_BEGAN = { type: 'interruption_began' };
@@ -75,7 +75,7 @@ test.each([
 
 test('stays silent when the timer ended during the call', async () => {
   const { emitEvents, getPlayingFlags, playback, audioContext } = await launchSession();
-  useFakeClock();
+  installFakeClock();
   playback.startTimer(1);
   await emitEvents(CALL_BEGAN);
   await advanceClocks(audioContext, 120);

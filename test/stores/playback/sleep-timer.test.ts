@@ -1,10 +1,10 @@
-import { advanceClocks, launchPlayingMix, useFakeClock } from '../../support/playback';
+import { advanceClocks, launchPlayingMix, installFakeClock } from '../../support/playback';
 import { flushPromises, waitUntil } from '../../support/wait-until';
 
 async function launchWithTimer(durationMin) {
   const application = await launchPlayingMix({ rain: 80, fire: 20 });
   await waitUntil(() => expect(application.queryClient.isFetching()).toBe(0));
-  useFakeClock();
+  installFakeClock();
   application.playback.startTimer(durationMin);
   return application;
 }
