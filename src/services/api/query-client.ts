@@ -6,9 +6,10 @@ import {
   type Persister,
 } from '@tanstack/react-query-persist-client';
 import * as v from 'valibot';
+import { shallow } from 'zustand/shallow';
 
 import type { Database } from '../database/database';
-import { readPreference, writePreference } from '../database/queries/preferences';
+import { deletePreference, readPreference, writePreference } from '../database/queries/preferences';
 
 /** A query with this `meta` keeps its last data across launches. */
 export const PERSISTED_QUERY_META = { isPersisted: true };
@@ -17,20 +18,26 @@ const QUERY_CACHE_KEY = 'queryCache';
 
 const persistedClientSchema = v.custom<PersistedClient>((value) => v.is(v.object({}), value));
 
+function getQueryData(client: PersistedClient): unknown[] {
+  return client.clientState.queries.map((query) => query.state.data);
+}
+
 function createPersister(database: Database): Persister {
-  let persistedVersion = '';
+  let persistedData: unknown[] = [];
   return {
     async persistClient(client) {
-      // The cache reports every fetch state; only new data is worth a write.
-      const version = client.clientState.queries.map((query) => query.state.dataUpdatedAt).join();
-      if (version === persistedVersion) return;
-      persistedVersion = version;
+      // The cache reports every fetch, and keeps the identity of data that has not changed.
+      if (shallow(getQueryData(client), persistedData)) return;
+      persistedData = getQueryData(client);
       // The cache is optional: after a failed write, the next launch fetches again.
       await writePreference(database, QUERY_CACHE_KEY, client).catch(() => {});
     },
-    restoreClient: async () =>
-      (await readPreference(database, QUERY_CACHE_KEY, persistedClientSchema)) ?? undefined,
-    removeClient: () => writePreference(database, QUERY_CACHE_KEY, {}),
+    async restoreClient() {
+      const client = await readPreference(database, QUERY_CACHE_KEY, persistedClientSchema);
+      if (client) persistedData = getQueryData(client);
+      return client ?? undefined;
+    },
+    removeClient: () => deletePreference(database, QUERY_CACHE_KEY),
   };
 }
 

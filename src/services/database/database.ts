@@ -3,6 +3,14 @@ import * as v from 'valibot';
 
 import { applyMigrations } from './migrations';
 
+// The page cache may grow to 32 MB, so that a search does not read every note again per keystroke.
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -32000;
+`;
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's database that Lowtide uses. */
@@ -50,9 +58,7 @@ export async function openDatabase(
   onCorruptRow: () => void,
 ): Promise<Database> {
   try {
-    await connection.execAsync(
-      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
-    );
+    await connection.execAsync(CONNECTION_PRAGMAS);
     await applyMigrations(connection);
   } catch (error) {
     await connection.closeAsync();

@@ -23,3 +23,7 @@ export function writePreference(database: SqlExecutor, key: string, value: unkno
     JSON.stringify(value),
   ]);
 }
+
+export function deletePreference(database: SqlExecutor, key: string): Promise<void> {
+  return database.run('DELETE FROM preferences WHERE key = ?', [key]);
+}
