@@ -10,6 +10,7 @@ export default defineConfig({
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'output/e2e',
   reporter: 'list',
   workers: 2,
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {

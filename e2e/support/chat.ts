@@ -13,7 +13,8 @@ export function getMessageInput(page) {
 export async function submitMessage(page, text) {
   await getMessageInput(page).fill(text);
   await getButton(page, 'Send').click();
-  await expect(getMessageInput(page)).toHaveValue('');
+  // The upgrade prompt may already hide the input from role queries.
+  await expect(page.getByLabel('Message', { exact: true })).toHaveValue('');
 }
 
 /** Sends `text` and waits until its exchange has ended. */

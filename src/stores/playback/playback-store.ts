@@ -60,7 +60,7 @@ export function createPlaybackStore(
   { catalog, device, entitlement, mix, playbackSettings }: PlaybackDependencies,
 ): PlaybackStore {
   const store = createStore<PlaybackState>(() => ({
-    source: mix.getState().items.length > 0 ? MIX_SOURCE : null,
+    source: getIdleSource(),
     status: 'stopped',
     timer: null,
     trackStatuses: {},
@@ -74,6 +74,10 @@ export function createPlaybackStore(
       toast.show({ message: i18n.t('playback.outputError') });
     },
   });
+
+  function getIdleSource(): PlaybackSource | null {
+    return mix.getState().items.length > 0 ? MIX_SOURCE : null;
+  }
 
   function getInputs(): PlaybackInputs {
     return {
@@ -141,15 +145,13 @@ export function createPlaybackStore(
   /** Applies a change of the mix, a volume, the catalog or the entitlement. */
   function syncTracks(): void {
     const { source } = store.getState();
-    if (!source) return;
-    const result = resolveTracks(source, getInputs());
-    if (result.ok) {
+    const result = source && resolveTracks(source, getInputs());
+    if (result?.ok) {
       player.setTracks(result.tracks);
       return;
     }
     releaseAudio({ immediately: false });
-    const hasMix = mix.getState().items.length > 0;
-    store.setState({ source: hasMix ? MIX_SOURCE : null });
+    store.setState({ source: getIdleSource() });
   }
 
   addCleanup(mix.subscribe(syncTracks));

@@ -59,6 +59,14 @@ describe('mixing', () => {
     expect(audioContext.sources.filter((source) => source.buffer || source.output)).toHaveLength(1);
   });
 
+  test('a mix that is restored without playing is loaded', async () => {
+    const { stores } = await launchApplication();
+
+    stores.mix.addSound('rain');
+
+    expect(stores.playback.getState()).toMatchObject({ source: MIX_SOURCE, status: 'stopped' });
+  });
+
   test('removing the last sound releases the audio', async () => {
     installFakeClock();
     const { mix, playback, services, audioContext } = await launchPlayingMix({ rain: 50 });
