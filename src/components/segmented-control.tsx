@@ -31,7 +31,11 @@ export function SegmentedControl<Value extends string>({
             <View
               className={`grow items-center justify-center rounded-full ${isSelected ? 'bg-active' : 'bg-transparent'}`}
             >
-              <Text variant="label" color={isSelected ? 'inverse' : 'secondary'}>
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={1.6}
+                color={isSelected ? 'inverse' : 'secondary'}
+              >
                 {segment.label}
               </Text>
             </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Artwork } from '../../components/artwork';
@@ -11,6 +11,9 @@ import type { Sound } from '../../core/catalog';
 import { durationsMs } from '../../theme';
 import { MixerOptions } from './mixer-options';
 
+/** On a shorter screen the name replaces the title, so that all three slots stay in view. */
+const FULL_HEADER_MIN_WINDOW_HEIGHT = 660;
+
 interface MixerHeaderProps {
   name: string;
   soundCount: number;
@@ -20,6 +23,7 @@ interface MixerHeaderProps {
 /** The title over the mix's images. It takes the height that the slots leave free. */
 export function MixerHeader({ name, soundCount, sounds }: MixerHeaderProps): ReactElement {
   const { t } = useTranslation('mixer');
+  const isCompact = useWindowDimensions().height < FULL_HEADER_MIN_WINDOW_HEIGHT;
   const paddingTop = useSafeAreaInsets().top;
 
   if (soundCount === 0) {
@@ -45,16 +49,18 @@ export function MixerHeader({ name, soundCount, sounds }: MixerHeaderProps): Rea
         ))}
       </View>
       <Scrim edge="top" height={paddingTop + 110} opacity={0.65} />
-      <Scrim edge="bottom" height={150} />
-      <ScreenTitle title={t('title')} action={<MixerOptions />} />
-      <View className="px-5 pb-4">
-        <Text variant="sectionTitle" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="detail" className="opacity-80">
-          {t('soundCount', { soundCount })}
-        </Text>
-      </View>
+      <Scrim edge="bottom" height={isCompact ? 48 : 150} />
+      <ScreenTitle title={isCompact ? name : t('title')} action={<MixerOptions />} />
+      {!isCompact && (
+        <View className="px-5 pb-4">
+          <Text variant="sectionTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="detail" className="opacity-80">
+            {t('soundCount', { soundCount })}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactElement {
         <>
           <DriftingArtwork sound={sound} isPlaying={isPlaying} />
           <Scrim edge="top" height={140} opacity={0.4} />
-          <Scrim edge="bottom" height={440} opacity={0.85} />
+          <Scrim edge="bottom" height={500} opacity={0.95} />
         </>
       }
     >
