@@ -36,9 +36,13 @@ interface MediaCacheOptions {
 export function createMediaCache(options: MediaCacheOptions): MediaCache {
   const { apiUrl, files, bundledMedia, getHeaders } = options;
   const downloads = new Map<string, Download>();
+  /** Files known to exist, so that playing one again does not list the directory. */
+  const cachedFileNames = new Set<string>();
 
   async function removeFiles(matches: (name: string) => boolean): Promise<void> {
-    await Promise.all((await files.list()).filter(matches).map((name) => files.remove(name)));
+    const names = (await files.list()).filter(matches);
+    names.forEach((name) => cachedFileNames.delete(name));
+    await Promise.all(names.map((name) => files.remove(name)));
   }
 
   async function downloadFile(
@@ -104,10 +108,12 @@ export function createMediaCache(options: MediaCacheOptions): MediaCache {
       if (assetModule !== undefined) return files.getBundledUri(assetModule);
 
       const location = parseMediaUrl(mediaUrl);
+      const { fileName } = location;
       try {
-        const isCached = (await files.list()).includes(location.fileName);
+        const isCached = cachedFileNames.has(fileName) || (await files.list()).includes(fileName);
         if (!isCached) await joinDownload(mediaUrl, onProgress);
-        return await files.getUri(location.fileName);
+        cachedFileNames.add(fileName);
+        return await files.getUri(fileName);
       } catch (error) {
         const previousVersionUri = await findPreviousVersionUri(location);
         if (previousVersionUri) return previousVersionUri;
