@@ -8,8 +8,9 @@ import { useIsLocked } from '../hooks/use-is-locked';
 import { isSourcePlaying } from '../stores/playback/playback-store';
 import { joinSoundNames } from '../stores/playback/source-summary';
 import { Artwork } from './artwork';
+import { ArtworkOutline } from './artwork-outline';
 import { LockBadge } from './lock-badge';
-import { PlayingBars } from './playing-bars';
+import { PlayingBadge } from './playing-badge';
 import { Scrim } from './scrim';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -63,14 +64,8 @@ export function SceneCard({ scene, onPress }: SceneCardProps): ReactElement {
           </Text>
         </View>
       )}
-      {isPlaying && (
-        <View className="absolute left-2.5 top-2.5 h-8 w-8 items-center justify-center rounded-full bg-background/60">
-          <PlayingBars />
-        </View>
-      )}
-      <View
-        className={`absolute inset-0 rounded-card ${isPlaying ? 'border-[1.5px] border-active' : 'border border-active/5'}`}
-      />
+      {isPlaying && <PlayingBadge />}
+      <ArtworkOutline isActive={isPlaying} />
     </Touchable>
   );
 }

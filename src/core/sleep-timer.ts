@@ -1,10 +1,11 @@
+import { MINUTE_MS } from './local-date';
+
 export const TIMER_PRESETS_MIN = [15, 30, 45, 60, 90];
 const MIN_TIMER_MIN = 1;
 const MAX_TIMER_MIN = 480;
 const TIMER_EXTENSION_MIN = 15;
 
 const MAX_FADE_SEC = 30;
-const MS_PER_MIN = 60_000;
 
 export interface SleepTimer {
   /** Clock time in milliseconds since the epoch; it does not move while playback is paused. */
@@ -13,14 +14,14 @@ export interface SleepTimer {
 }
 
 export function createSleepTimer(durationMin: number, nowMs: number): SleepTimer {
-  return { endsAtMs: nowMs + durationMin * MS_PER_MIN, durationMin };
+  return { endsAtMs: nowMs + durationMin * MINUTE_MS, durationMin };
 }
 
 /** Moves the deadline by TIMER_EXTENSION_MIN, to at most MAX_TIMER_MIN from `nowMs`. */
 export function extendSleepTimer(timer: SleepTimer, nowMs: number): SleepTimer {
-  const latestEndMs = nowMs + MAX_TIMER_MIN * MS_PER_MIN;
-  const endsAtMs = Math.min(timer.endsAtMs + TIMER_EXTENSION_MIN * MS_PER_MIN, latestEndMs);
-  return { endsAtMs, durationMin: timer.durationMin + (endsAtMs - timer.endsAtMs) / MS_PER_MIN };
+  const latestEndMs = nowMs + MAX_TIMER_MIN * MINUTE_MS;
+  const endsAtMs = Math.min(timer.endsAtMs + TIMER_EXTENSION_MIN * MINUTE_MS, latestEndMs);
+  return { endsAtMs, durationMin: timer.durationMin + (endsAtMs - timer.endsAtMs) / MINUTE_MS };
 }
 
 export function getRemainingSec(timer: SleepTimer, nowMs: number): number {

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Artwork } from '../../components/artwork';
+import { ArtworkOutline } from '../../components/artwork-outline';
 import { Icon } from '../../components/icon';
 import { LockBadge } from '../../components/lock-badge';
-import { PlayingBars } from '../../components/playing-bars';
+import { PlayingBadge } from '../../components/playing-badge';
 import { Scrim } from '../../components/scrim';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
@@ -45,14 +46,8 @@ export const SoundCard = memo(function SoundCard({ sound }: { sound: Sound }): R
           {name}
         </Text>
         {isLocked && <LockBadge />}
-        {isPlaying && (
-          <View className="absolute left-2.5 top-2.5 h-8 w-8 items-center justify-center rounded-full bg-background/60">
-            <PlayingBars />
-          </View>
-        )}
-        <View
-          className={`absolute inset-0 rounded-card ${isInMix ? 'border-[1.5px] border-active' : 'border border-active/5'}`}
-        />
+        {isPlaying && <PlayingBadge />}
+        <ArtworkOutline isActive={isInMix} />
       </Touchable>
       {(isInMix || !isLocked) && (
         <Touchable

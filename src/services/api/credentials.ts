@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createJsonSchema } from '../../core/json-schema';
+import { readSecureJson } from '../secure-json';
 import type { Services } from '../services';
 
 const sessionSchema = v.object({ token: v.string(), email: v.string() });
@@ -16,13 +16,12 @@ export interface Credentials {
 export async function loadCredentials({ secureStorage, createId }: Services): Promise<Credentials> {
   const [storedInstallId, storedSession] = await Promise.all([
     secureStorage.read('installId'),
-    secureStorage.read('session'),
+    readSecureJson(secureStorage, 'session', sessionSchema),
   ]);
   const installId = storedInstallId ?? createId();
   if (!storedInstallId) await secureStorage.write('installId', installId);
 
-  const parsedSession = v.safeParse(createJsonSchema(sessionSchema), storedSession);
-  let session = parsedSession.success ? parsedSession.output : null;
+  let session = storedSession;
 
   return {
     getSession: () => session,

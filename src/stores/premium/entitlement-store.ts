@@ -11,8 +11,8 @@ import {
   type VerifiedEntitlement,
 } from '../../core/entitlement';
 import { verifyEntitlement } from '../../services/api/entitlement-api';
+import { readSecureJson } from '../../services/secure-json';
 import type { ReadonlyStore, StoreContext } from '../store-context';
-import { readSecureJson } from './secure-json';
 
 export interface EntitlementState extends Pick<Entitlement, 'plan' | 'expiresAt'> {
   isPremium: boolean;

@@ -4,9 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import { receiptSchema, type PaidPlan, type Receipt } from '../../core/entitlement';
 import { getApiErrorCode } from '../../services/api/api-error';
 import { getBillingErrorCode, type BillingErrorCode } from '../../services/billing';
+import { readSecureJson } from '../../services/secure-json';
 import type { ReadonlyStore, StoreContext } from '../store-context';
 import type { EntitlementStore } from './entitlement-store';
-import { readSecureJson } from './secure-json';
 
 export type PurchaseOutcome =
   | BillingErrorCode

@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
 import { i18n } from '../../locales/i18n';
+import { readSecureJson } from '../../services/secure-json';
 import type { BaseStores } from '../base-stores';
-import { readSecureJson } from '../premium/secure-json';
 import type { ReadonlyStore, StoreContext } from '../store-context';
 import { deleteServerData } from './delete-server-data';
 import { eraseDeviceData } from './erase-device-data';

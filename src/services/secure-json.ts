@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { createJsonSchema } from '../../core/json-schema';
-import type { SecureKey } from '../../services/secure-keys';
-import type { SecureStorage } from '../../services/secure-storage';
+import { createJsonSchema } from '../core/json-schema';
+import type { SecureKey } from './secure-keys';
+import type { SecureStorage } from './secure-storage';
 
 /** Resolves to null when `key` holds nothing that satisfies `schema`. A read error rejects. */
 export async function readSecureJson<Value>(
